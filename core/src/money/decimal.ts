@@ -1,0 +1,32 @@
+import Decimal from 'decimal.js';
+import { placesOf, type Currency } from './currencies';
+
+/** The one decimal type: 40 digits, half up, never in exponent notation. */
+export const Dec = Decimal.clone({
+  precision: 40,
+  rounding: Decimal.ROUND_HALF_UP,
+  toExpNeg: -9e15,
+  toExpPos: 9e15,
+});
+export type Dec = Decimal;
+
+export const ZERO = new Dec(0);
+
+export function sum(values: Iterable<Decimal.Value>): Dec {
+  let total = ZERO;
+  for (const value of values) {
+    total = total.plus(value);
+  }
+  return total;
+}
+
+/** Rounds first, so that a tiny loss reads "0.00" and not "-0.00". */
+const fixed = (value: Decimal.Value, places: number): string =>
+  new Dec(value).toDecimalPlaces(places).toFixed(places);
+
+/** An amount as it is shown and booked. */
+export const roundMoney = (value: Decimal.Value, currency: Currency): string =>
+  fixed(value, placesOf(currency));
+
+/** A percentage as it is shown. */
+export const roundPercent = (value: Decimal.Value): string => fixed(value, 1);

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import * as field from './fields';
+import { holdingTypeSchema } from './holding';
+import { paymentKindSchema } from './payment';
+
+const byCurrency = z.partialRecord(field.currency, field.figure);
+
+/**
+ * A user's numbers on one day. Amounts stay in their own currencies, beside
+ * that day's rates, so the history survives a change of base currency.
+ */
+export const snapshotSchema = z.object({
+  date: field.date,
+  complete: z.boolean(),
+  /** Units per 1 of a common currency: those held, and each base so far. */
+  rates: byCurrency,
+  values: z.partialRecord(holdingTypeSchema, byCurrency),
+  monthlyIncome: z.partialRecord(paymentKindSchema, byCurrency),
+  /** What prices did to the previous snapshot's quantities. */
+  priceMoves: byCurrency,
+  /**
+   * Each quoted holding's position, which the next `priceMoves` start from.
+   * Only the newest snapshot keeps them.
+   */
+  marks: z
+    .array(
+      z.object({
+        holdingId: field.id,
+        instrument: z.string(),
+        quantity: field.figure,
+        price: field.figure,
+        currency: field.currency,
+        /** The latest split that the quantity and price already follow. */
+        lastSplit: field.date.nullable(),
+      }),
+    )
+    .nullable(),
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;

@@ -1,0 +1,42 @@
+/**
+ * Calendar dates as `YYYY-MM-DD` and months as `YYYY-MM`. They are compared as
+ * strings, which keeps date objects out of the loops over Payments.
+ */
+
+const DAY_MS = 86_400_000;
+
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** The date at an instant in a time zone. Throws on an unknown zone. */
+export function dayIn(instant: Date, timeZone: string): string {
+  let format = dayFormats.get(timeZone);
+  if (!format) {
+    format = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+    dayFormats.set(timeZone, format);
+  }
+  const [month, day, year] = format.format(instant).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export const addDays = (date: string, days: number): string =>
+  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+
+/** Positive when `to` is later. */
+export const daysBetween = (from: string, to: string): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const monthOf = (date: string): string => date.slice(0, 7);
+
+/** Keeps the day of the month, or takes the last day of a shorter month. */
+export function addMonths(date: string, months: number): string {
+  const year = Number(date.slice(0, 4));
+  const month = Number(date.slice(5, 7)) - 1 + months;
+  const lastDay = new Date(Date.UTC(year, month + 1, 0)).getUTCDate();
+  const day = Math.min(Number(date.slice(8)), lastDay);
+  return new Date(Date.UTC(year, month, day)).toISOString().slice(0, 10);
+}
