@@ -1,0 +1,3 @@
+import type { ScreenGroup } from './screenGroup';
+
+export const companionScreens: ScreenGroup = {};
