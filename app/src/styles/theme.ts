@@ -31,6 +31,8 @@ export const gradients = {
   shimmer: ['#EEF1F2', '#F9FAFA', '#EEF1F2'],
 } as const;
 
+export const GRADIENT_ANGLE = 30;
+
 /** `fill` is for charts, `soft` behind an icon, and `strong` for that icon. */
 export const tints = {
   violet: { fill: '#9D97E9', soft: '#EFEEFB', strong: '#554CC9' },
@@ -74,3 +76,6 @@ export const shadow = '0px 2px 8px rgba(0, 0, 0, 0.08)';
 
 /** The least height and width of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
+
+/** On a wide screen the app is a column of this width. */
+export const COLUMN_WIDTH = 430;

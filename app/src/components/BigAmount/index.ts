@@ -1,0 +1,1 @@
+export { BigAmount } from './BigAmount';

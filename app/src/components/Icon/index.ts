@@ -1,0 +1,2 @@
+export type { IconName } from '../../styles/kinds';
+export { Icon } from './Icon';

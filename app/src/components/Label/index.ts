@@ -1,0 +1,1 @@
+export { Label, type Tone } from './Label';

@@ -1,0 +1,1 @@
+export { OfflineBadge } from './OfflineBadge';

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../styles/theme';
+import { Gradient } from '../Gradient';
+import { Label } from '../Label';
+import { styles } from './styles';
+
+interface Props {
+  title: string;
+  /** A small line above the title. */
+  eyebrow?: string;
+  /** At the right of the title. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The gradient top of a tab. It runs under the status bar. */
+export function TabHeader({ title, eyebrow, action, children }: Props) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Gradient
+      style={[
+        styles.header,
+        { paddingTop: Math.max(top + space.sm, space.gutter) },
+      ]}>
+      <View style={styles.top}>
+        <View style={styles.titles}>
+          {eyebrow ? (
+            <Label variant="caption" weight="medium" tone="secondaryOnGradient">
+              {eyebrow}
+            </Label>
+          ) : null}
+          <Label role="heading" variant="title">
+            {title}
+          </Label>
+        </View>
+        <View style={styles.action}>{action}</View>
+      </View>
+      {children}
+    </Gradient>
+  );
+}

@@ -1,0 +1,1 @@
+export { Tappable } from './Tappable';

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET } from '../../styles/theme';
+
+export const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.6 },
+});
