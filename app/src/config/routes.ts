@@ -15,8 +15,9 @@ export type StackParams = {
   IncomeBreakdown: undefined;
   CoverageBreakdown: undefined;
   AddMenu: undefined;
-  /** With `id` it edits; `focus` opens on the manual price. */
-  HoldingForm: { id?: string; type?: HoldingType; focus?: 'price' } | undefined;
+  /** With `id` it edits; `focus` shows just that part. */
+  HoldingForm:
+    { id?: string; type?: HoldingType; focus?: 'price' | 'size' } | undefined;
   HoldingDetail: { id: string };
   PaymentForm: { id?: string; holdingId?: string } | undefined;
   /** Refused and conflicting writes. */
