@@ -40,3 +40,21 @@ export function addMonths(date: string, months: number): string {
   const day = Math.min(Number(date.slice(8)), lastDay);
   return new Date(Date.UTC(year, month, day)).toISOString().slice(0, 10);
 }
+
+export const earlierOf = (left: string, right: string): string =>
+  left < right ? left : right;
+
+export const laterOf = (left: string, right: string): string =>
+  left > right ? left : right;
+
+export const firstOfMonth = (date: string): string => `${monthOf(date)}-01`;
+
+/** Positive when `to` is in a later month. Takes dates or months. */
+export const monthsBetween = (from: string, to: string): number =>
+  (Number(to.slice(0, 4)) - Number(from.slice(0, 4))) * 12 +
+  Number(to.slice(5, 7)) -
+  Number(from.slice(5, 7));
+
+/** Orders dates or instants for `sort`, oldest first. */
+export const compareDates = (left: string, right: string): number =>
+  left < right ? -1 : Number(left > right);

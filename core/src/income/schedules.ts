@@ -1,0 +1,103 @@
+/** The Payments that follow from a deposit's or a recurring entry's terms. */
+import { openedOn } from '../holdings/positions';
+import { Dec, roundMoney } from '../money/decimal';
+import type { Holding } from '../schemas/holding';
+import type { Series } from '../schemas/payment';
+import {
+  addMonths,
+  earlierOf,
+  firstOfMonth,
+  laterOf,
+  monthOf,
+  monthsBetween,
+} from '../time/calendar';
+import type { Booking } from './causes';
+
+const COMPUTED = {
+  exDate: null,
+  payDateAssumed: false,
+  endDate: null,
+  origin: 'computed',
+} as const;
+
+export const yearlyInterest = (principal: string, rate: string): Dec =>
+  new Dec(principal).times(rate).div(100);
+
+/** Interest on each 1st after `after`, up to and including `through`. */
+export function interestOf(
+  holding: Holding,
+  through: string,
+  after = '',
+): Booking[] {
+  const periods = holding.terms.map(({ from, principal, rate, currency }) => {
+    const amount = roundMoney(
+      yearlyInterest(principal, rate).div(12),
+      currency,
+    );
+    return { from, amount, currency };
+  });
+  const last = earlierOf(
+    holding.maturity ?? through,
+    earlierOf(holding.deletedOn ?? through, through),
+  );
+  const start = firstOfMonth(laterOf(openedOn(holding), after));
+  const months = periods.length > 0 ? monthsBetween(start, last) : 0;
+  const bookings: Booking[] = [];
+  let current = 0;
+  for (let month = 1; month <= months; month++) {
+    const payDate = addMonths(start, month);
+    while ((periods[current + 1]?.from ?? payDate) < payDate) {
+      current++;
+    }
+    const { amount, currency } = periods[current]!;
+    if (Number(amount) > 0) {
+      bookings.push({
+        ...COMPUTED,
+        holdingId: holding.id,
+        seriesId: null,
+        kind: 'interest',
+        name: null,
+        amount,
+        currency,
+        payDate,
+        recurring: false,
+      });
+    }
+  }
+  return bookings;
+}
+
+/** A series' occurrences after `after`, up to and including `through`. */
+export function occurrencesOf(
+  series: Series,
+  through: string,
+  after = '',
+): Booking[] {
+  const last = earlierOf(series.endDate ?? through, through);
+  const first = earlierOf(
+    series.earlier[0]?.payDate ?? series.payDate,
+    series.payDate,
+  );
+  const start = firstOfMonth(laterOf(first, after));
+  const bookings: Booking[] = [];
+  for (let index = 0; index <= monthsBetween(start, last); index++) {
+    const month = monthOf(addMonths(start, index));
+    const terms = series.earlier.find(({ until }) => month < until) ?? series;
+    const elapsed = monthsBetween(terms.payDate, month);
+    const payDate = addMonths(terms.payDate, elapsed);
+    if (elapsed >= 0 && payDate > after && payDate <= last) {
+      bookings.push({
+        ...COMPUTED,
+        holdingId: series.holdingId,
+        seriesId: series.id,
+        kind: series.kind,
+        name: series.name,
+        amount: roundMoney(terms.amount, terms.currency),
+        currency: terms.currency,
+        payDate,
+        recurring: true,
+      });
+    }
+  }
+  return bookings;
+}

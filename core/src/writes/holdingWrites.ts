@@ -1,0 +1,136 @@
+import { byId } from '../collections';
+import { instrumentOf } from '../holdings/instrument';
+import { withSplits } from '../holdings/splits';
+import { instrumentKeyOf } from '../holdings/symbols';
+import {
+  holdingBookings,
+  isAutomatic,
+  seriesBookings,
+  type BookingTime,
+} from '../income/reconcile';
+import type { LedgerChanges, MarketData } from '../portfolio';
+import { revised } from '../records';
+import type { Holding, HoldingInput } from '../schemas/holding';
+import type { Payment } from '../schemas/payment';
+import { earlierOf, laterOf } from '../time/calendar';
+import { typedDay } from './checks';
+import { nextHolding } from './nextHolding';
+import type { WorkingLedger } from './workingLedger';
+
+export interface WriteContext {
+  ledger: WorkingLedger;
+  market: MarketData;
+  time: BookingTime;
+}
+
+const overlaid = (stored: Payment[], changed: Payment[]) => [
+  ...byId([...stored, ...changed]).values(),
+];
+
+/** `changed`, followed by what the holding then needs booked or recomputed. */
+export function rebooked(
+  { ledger, market, time }: WriteContext,
+  holding: Holding,
+  changed: Payment[] = [],
+): Payment[] {
+  const payments = overlaid(ledger.payments.under(holding.id), changed);
+  const instrument = instrumentOf(holding, market);
+  return [...changed, ...holdingBookings(holding, instrument, payments, time)];
+}
+
+export function putHolding(
+  context: WriteContext,
+  id: string,
+  input: HoldingInput,
+): Partial<LedgerChanges> {
+  const { ledger, market, time } = context;
+  const stored = ledger.holdings.get(id);
+  const holding = nextHolding(id, stored, input, market, time);
+  const sameInstrument =
+    !stored || instrumentKeyOf(stored) === instrumentKeyOf(holding);
+  const ofOldSymbol = (sameInstrument ? [] : ledger.payments.under(id))
+    .filter(paid => paid.kind === 'dividend' && isAutomatic(paid))
+    .filter(paid => !paid.deletedAt)
+    .map(paid => revised(paid, time.at, { deletedAt: time.at }));
+  return {
+    holdings: [holding],
+    payments: rebooked(context, holding, ofOldSymbol),
+  };
+}
+
+/**
+ * Whatever a delete takes along shares its `deletedAt`, by which undo finds it.
+ * So no earlier deletion may have the same one.
+ */
+function unusedInstant(at: string, records: { deletedAt: string | null }[]) {
+  const latest = records.reduce(
+    (instant, { deletedAt }) => laterOf(instant, deletedAt ?? ''),
+    '',
+  );
+  return latest < at ? at : new Date(Date.parse(latest) + 1).toISOString();
+}
+
+export function deleteHolding(
+  context: WriteContext,
+  stored: Holding,
+  write: { mistake?: boolean; typedOn?: string },
+): Partial<LedgerChanges> {
+  const { ledger, market, time } = context;
+  const { mistake = false } = write;
+  const deletedOn = earlierOf(typedDay(write.typedOn, time.today), time.today);
+  const payments = ledger.payments.under(stored.id);
+  const series = ledger.series.under(stored.id);
+  const deletedAt = unusedInstant(time.at, [...payments, ...series]);
+  const shown = withSplits(stored, instrumentOf(stored, market));
+  const holding = revised(shown, time.at, { deletedAt, deletedOn, mistake });
+  const ended = series.filter(entry => !entry.deletedAt);
+  const untilSale = { ...time, today: deletedOn };
+  return {
+    holdings: [holding],
+    series: ended.map(entry => revised(entry, time.at, { deletedAt })),
+    payments: mistake
+      ? payments
+          .filter(paid => !paid.deletedAt)
+          .map(paid => revised(paid, time.at, { deletedAt }))
+      : rebooked(
+          context,
+          holding,
+          ended.flatMap(entry =>
+            seriesBookings(entry, ledger.payments.under(entry.id), untilSale),
+          ),
+        ),
+  };
+}
+
+export function undoHolding(
+  context: WriteContext,
+  stored: Holding,
+): Partial<LedgerChanges> {
+  const { ledger, market, time } = context;
+  const live = { deletedAt: null };
+  const wentWithIt = ({ deletedAt }: { deletedAt: string | null }) =>
+    deletedAt === stored.deletedAt;
+  const shown = withSplits(stored, instrumentOf(stored, market));
+  const holding = revised(shown, time.at, {
+    ...live,
+    deletedOn: null,
+    mistake: false,
+  });
+  const series = ledger.series
+    .under(stored.id)
+    .filter(wentWithIt)
+    .map(entry => revised(entry, time.at, live));
+  const restored = (stored.mistake ? ledger.payments.under(stored.id) : [])
+    .filter(wentWithIt)
+    .map(paid => revised(paid, time.at, live));
+  const caughtUp = series.flatMap(entry => {
+    const own = restored.filter(({ seriesId }) => seriesId === entry.id);
+    const occurrences = overlaid(ledger.payments.under(entry.id), own);
+    return seriesBookings(entry, occurrences, time);
+  });
+  return {
+    holdings: [holding],
+    series,
+    payments: rebooked(context, holding, [...restored, ...caughtUp]),
+  };
+}
