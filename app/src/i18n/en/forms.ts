@@ -1,1 +1,45 @@
-export const forms = {} as const;
+import { currencyNames } from './currencyNames';
+
+export const forms = {
+  optional: '{{label}} (optional)',
+  understood: 'Read as {{value}}',
+  choose: 'Choose',
+  done: 'Done',
+  clear: 'Clear {{label}}',
+  chosen: '{{label}}: {{value}}',
+  currency: {
+    label: 'Currency',
+    search: 'Search by name or code',
+    none: 'No currency matches. Try its three-letter code.',
+    names: currencyNames,
+  },
+  discard: {
+    title: 'Discard what you typed?',
+    message: 'It has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  failed: 'Not saved. {{reason}}',
+  failedUnknown: 'What you typed is still here. Try again.',
+  checkFields: 'Check the marked fields.',
+  errors: {
+    required: 'Fill this in',
+    number: 'Enter a number, such as {{example}}',
+    positive: 'Must be more than 0',
+    nonNegative: 'Must not be negative',
+    between: 'Must be between {{first}} and {{second}}',
+    digits: 'Use at most {{first}} digits before the decimals',
+    places: 'Use at most {{first}} decimal places',
+    characters: 'Use at most {{first}} characters',
+    character: 'Has a character that cannot be stored',
+    currency: 'Choose a currency from the list',
+    date: 'Enter a whole date',
+    years: 'Must be between the years {{first}} and {{second}}',
+    email: 'Enter an email address, such as name@example.com',
+    code: 'Enter the {{first}} digits that were sent',
+    symbol: 'Use only letters, digits and . - ^ = & /',
+    endDate: 'Must not be before the first payment',
+    future: 'Must not be in the future',
+    other: 'This {{message}}',
+  },
+} as const;

@@ -1,0 +1,3 @@
+export { Field, type FieldWording } from './Field';
+export { InputBox } from './InputBox';
+export { PickerBox } from './PickerBox';

@@ -1,0 +1,1 @@
+export { OptionRow } from './OptionRow';

@@ -1,0 +1,2 @@
+export { Sheet } from './Sheet';
+export { SheetPanel } from './SheetPanel';

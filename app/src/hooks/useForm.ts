@@ -1,0 +1,119 @@
+import { useFormik, type FormikErrors } from 'formik';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { fieldError } from '../i18n/fieldError';
+
+interface Options<Values, Schema extends z.ZodType> {
+  initialValues: Values;
+  schema: Schema;
+  /** Turns what was typed into the schema's input, under the same names. */
+  toInput?(values: Values): unknown;
+  /** Resolve to false to stay on the form. A rejection is shown. */
+  onSave(input: z.output<Schema>, values: Values): Promise<boolean | void>;
+}
+
+/** What an input component takes from its form. */
+export interface FieldProps<Value> {
+  value: Value;
+  onChange(value: Value): void;
+  onBlur?(): void;
+  error?: string;
+}
+
+/** What a page needs to know of the form that it holds. */
+export interface FormStatus {
+  submit(): void;
+  dirty: boolean;
+  saving: boolean;
+  saved: boolean;
+  /** Why the last Save did nothing. */
+  failure: string | null;
+}
+
+export interface Form<Values> extends FormStatus {
+  values: Values;
+  field<Name extends keyof Values & string>(
+    name: Name,
+  ): FieldProps<Values[Name]>;
+  change(values: Partial<Values>): void;
+}
+
+/** A formik form that one of core's schemas checks. */
+export function useForm<Values extends object, Schema extends z.ZodType>({
+  initialValues,
+  schema,
+  toInput = values => values,
+  onSave,
+}: Options<Values, Schema>): Form<Values> {
+  const { t } = useTranslation('forms');
+  const [opening] = useState(initialValues);
+  const [saved, setSaved] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+  // A second tap can come before React draws the button as busy.
+  const submitting = useRef(false);
+
+  function errorsOf(values: Values) {
+    const errors: Partial<Record<string, string>> = {};
+    for (const issue of schema.safeParse(toInput(values)).error?.issues ?? []) {
+      errors[String(issue.path[0])] ??= fieldError(issue.message);
+    }
+    return errors;
+  }
+
+  const formik = useFormik<Values>({
+    initialValues: opening,
+    validate: values => errorsOf(values) as FormikErrors<Values>,
+    validateOnChange: false,
+    validateOnBlur: false,
+    async onSubmit(values) {
+      try {
+        const input = schema.parse(toInput(values));
+        setSaved((await onSave(input, values)) !== false);
+      } catch (error) {
+        const reason =
+          error instanceof Error ? error.message : t('failedUnknown');
+        setFailure(t('failed', { reason }));
+      }
+    },
+  });
+
+  // Worked out on each draw, since `toInput` may use more than the values.
+  const errors = errorsOf(formik.values);
+  const tried = formik.submitCount > 0 && !saved;
+  const blocked = tried && Object.keys(errors).length > 0;
+
+  function change(values: Partial<Values>) {
+    setSaved(false);
+    void formik.setValues(current => ({ ...current, ...values }));
+  }
+
+  return {
+    values: formik.values,
+    dirty: formik.dirty && !saved,
+    saving: formik.isSubmitting,
+    saved,
+    failure: blocked ? t('checkFields') : failure,
+    change,
+    field: name => ({
+      value: formik.values[name],
+      onChange: value =>
+        change(Object.fromEntries([[name, value]]) as Partial<Values>),
+      // Passing through an empty field is no mistake yet.
+      onBlur: () => {
+        void formik.setFieldTouched(name, formik.values[name] !== '');
+      },
+      error: tried || formik.touched[name] ? errors[name] : undefined,
+    }),
+    submit() {
+      if (submitting.current) {
+        return;
+      }
+      submitting.current = true;
+      setFailure(null);
+      void formik.submitForm().finally(() => {
+        submitting.current = false;
+      });
+    },
+  };
+}
