@@ -24,6 +24,7 @@ module.exports = {
     'import/resolver': {
       node: { extensions: ['.ts', '.tsx', '.js', '.mjs'] },
     },
+    'import/ignore': ['node_modules'],
     'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
   },
   rules: {
