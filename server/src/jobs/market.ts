@@ -1,3 +1,36 @@
+import { PRICE_MAX_AGE_MS } from '@pit/core/limits';
+import { forgetUnheld } from '../services/market/instruments';
+import { refreshRates } from '../services/market/rates';
+import { refreshAll } from '../services/market/refresh';
+import type { Policy } from '../services/market/schedule';
 import type { Job } from './job';
 
-export const marketJobs: Job[] = [];
+const EVERY_MINUTES = 5;
+
+/** Each run takes what would pass its hour before the next one. */
+const PRICES: Policy = {
+  maxAgeMs: PRICE_MAX_AGE_MS - EVERY_MINUTES * 60_000 + 1,
+  dailyEvents: false,
+  urgent: false,
+};
+
+export const marketJobs: Job[] = [
+  {
+    name: 'prices',
+    everyMinutes: EVERY_MINUTES,
+    async run(context) {
+      await Promise.all([
+        refreshRates(context, PRICES),
+        refreshAll(context, PRICES),
+      ]);
+      const anHourAgo = context.clock().getTime() - PRICE_MAX_AGE_MS;
+      await forgetUnheld(context, new Date(anHourAgo));
+    },
+  },
+  {
+    // Each instrument is asked once a day; later runs retry what failed.
+    name: 'dividends-and-splits',
+    everyMinutes: 30,
+    run: context => refreshAll(context, { ...PRICES, dailyEvents: true }),
+  },
+];

@@ -1,0 +1,81 @@
+import { Dec } from '@pit/core/money/decimal';
+import type { Quote } from '@pit/core/schemas/market';
+import type { EventAnswer, EventAnswers } from '../../feeds/events';
+import type { QuoteAnswer } from '../../feeds/quotes';
+import type { Stored } from './instruments';
+import { attemptAfter, dayOf, type Want } from './schedule';
+
+export const neverFetched = ({ market, symbol }: Want): Stored => ({
+  record: {
+    market,
+    symbol,
+    quote: null,
+    unknown: false,
+    dividends: [],
+    splits: [],
+    eventsFetchedAt: null,
+  },
+  schedule: {},
+});
+
+/** A move of more than a fifth may be a split that is not yet known. */
+export function isJump(last: Quote | null, answer?: QuoteAnswer): boolean {
+  if (!last || typeof answer !== 'object') {
+    return false;
+  }
+  const move = new Dec(answer.price).minus(last.price).abs();
+  return answer.currency !== last.currency || move.times(5).gt(last.price);
+}
+
+export function withQuote(
+  { record, schedule }: Stored,
+  answer: QuoteAnswer,
+  now: Date,
+): Stored {
+  const failed = answer === 'failed';
+  return {
+    record: {
+      ...record,
+      quote: typeof answer === 'object' ? answer : record.quote,
+      unknown: failed ? record.unknown : answer === 'unknown',
+    },
+    schedule: { ...schedule, quote: attemptAfter(schedule.quote, failed, now) },
+  };
+}
+
+/** The answer replaces the span that it covers; earlier history stays. */
+function merged<Event>(
+  stored: Event[],
+  answer: EventAnswer<Event>,
+  dateOf: (event: Event) => string,
+): Event[] {
+  if (typeof answer === 'string') {
+    return stored;
+  }
+  const [first] = answer.events;
+  const start =
+    first && dateOf(first) < answer.since ? dateOf(first) : answer.since;
+  return [...stored.filter(event => dateOf(event) < start), ...answer.events];
+}
+
+export function withEvents(
+  { record, schedule }: Stored,
+  { dividends, splits }: EventAnswers,
+  from: string,
+  now: Date,
+): Stored {
+  const failed = dividends === 'failed' || splits === 'failed';
+  return {
+    record: {
+      ...record,
+      dividends: merged(record.dividends, dividends, each => each.exDate),
+      splits: merged(record.splits, splits, each => each.date),
+      eventsFetchedAt: failed ? record.eventsFetchedAt : now.toISOString(),
+    },
+    schedule: {
+      ...schedule,
+      events: attemptAfter(schedule.events, failed, now),
+      answered: failed ? schedule.answered : { on: dayOf(now), from },
+    },
+  };
+}
