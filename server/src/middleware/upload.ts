@@ -1,0 +1,30 @@
+import { LIMITS } from '@pit/core/limits';
+import { Refusal } from '@pit/core/refusal';
+import type { Request, RequestHandler } from 'express';
+import multer, { MulterError } from 'multer';
+
+const parser = multer({
+  storage: multer.memoryStorage(),
+  limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 4, fieldSize: 200 },
+});
+
+const noFile = (name: string) =>
+  new Refusal('invalid', `${name}: must be one file in a multipart form`);
+
+/** Reads a multipart form with one file, which is held in memory alone. */
+export function readUpload(name: string): RequestHandler {
+  const read = parser.single(name);
+  return (request, response, next) =>
+    read(request, response, (error: unknown) => {
+      if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
+        const limit = `${LIMITS.uploadBytes / 2 ** 20} MB`;
+        next(new Refusal('too_large', `That file is larger than ${limit}.`));
+      } else {
+        next(error || !request.file ? noFile(name) : undefined);
+      }
+    });
+}
+
+/** The bytes that `readUpload` has read. */
+export const uploadOf = (request: Request): Buffer =>
+  request.file?.buffer ?? Buffer.alloc(0);

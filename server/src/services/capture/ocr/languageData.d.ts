@@ -1,0 +1,4 @@
+declare module '@tesseract.js-data/*' {
+  const data: { langPath: string };
+  export default data;
+}

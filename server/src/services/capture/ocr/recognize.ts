@@ -1,0 +1,93 @@
+import path from 'node:path';
+import type { Word } from './cells';
+import { mergeLanguages } from './mergeLanguages';
+
+/** Each model's data, and the size in pixels at which it reads a screen best. */
+const LANGUAGES = {
+  eng: { load: () => import('@tesseract.js-data/eng'), width: 2000 },
+  chi_sim: { load: () => import('@tesseract.js-data/chi_sim'), width: 1500 },
+};
+
+const TALLEST_RATIO = 2.5;
+
+/** Dark text on white, with grey and coloured text darkened. */
+async function prepare(jpeg: Buffer, width: number): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
+  const { r, g, b } = (await sharp(jpeg).stats()).dominant;
+  const ground = (r + g + b) / 3;
+  const dark = ground < 128;
+  const white = Math.max(ground, 255 - ground) - 12;
+  const black = white / 4;
+  const gain = 255 / (white - black);
+  return sharp(jpeg)
+    .resize({ width, height: width * TALLEST_RATIO, fit: 'inside' })
+    .greyscale()
+    .linear(dark ? -gain : gain, gain * (dark ? 255 - black : -black))
+    .png({ compressionLevel: 1 })
+    .toBuffer();
+}
+
+/** Each reading has its own thread, which ends with it and keeps nothing. */
+async function readLines(
+  jpeg: Buffer,
+  language: keyof typeof LANGUAGES,
+  signal: AbortSignal,
+): Promise<Word[][]> {
+  const { default: tesseract } = await import('tesseract.js');
+  const { load, width } = LANGUAGES[language];
+  const { langPath } = (await load()).default;
+  const page = await prepare(jpeg, width);
+  const scale = LANGUAGES.eng.width / width;
+  signal.throwIfAborted();
+  const worker = await tesseract.createWorker(
+    language,
+    tesseract.OEM.LSTM_ONLY,
+    {
+      // The small models lie beside the ones that the package points at.
+      langPath: path.join(langPath, '..', '4.0.0_best_int'),
+      cacheMethod: 'none',
+      // Without a handler, a failed job also throws outside its promise.
+      errorHandler: () => {},
+    },
+  );
+  try {
+    await worker.setParameters({
+      tessedit_pageseg_mode: tesseract.PSM.SINGLE_BLOCK,
+      user_defined_dpi: '300',
+    });
+    signal.throwIfAborted();
+    const { data } = await new Promise<Tesseract.RecognizeResult>(
+      (resolve, reject) => {
+        signal.addEventListener('abort', () => reject(signal.reason));
+        worker.recognize(page, {}, { blocks: true }).then(resolve, reject);
+      },
+    );
+    return (data.blocks ?? [])
+      .flatMap(block => block.paragraphs)
+      .flatMap(paragraph => paragraph.lines)
+      .map(line =>
+        line.words.map(({ text, confidence, bbox }) => ({
+          text,
+          confidence,
+          left: bbox.x0 * scale,
+          right: bbox.x1 * scale,
+          top: bbox.y0 * scale,
+          bottom: bbox.y1 * scale,
+        })),
+      );
+  } finally {
+    await worker.terminate();
+  }
+}
+
+/** The words of an image, line by line, in English or simplified Chinese. */
+export async function recognize(
+  jpeg: Buffer,
+  signal: AbortSignal,
+): Promise<Word[][]> {
+  const [latin, chinese] = await Promise.all([
+    readLines(jpeg, 'eng', signal),
+    readLines(jpeg, 'chi_sim', signal),
+  ]);
+  return mergeLanguages(latin, chinese);
+}
