@@ -11,7 +11,9 @@ export const HOLDING_TYPES = [
 export const holdingTypeSchema = z.enum(HOLDING_TYPES);
 export type HoldingType = z.infer<typeof holdingTypeSchema>;
 
-export const isTradable = (type: HoldingType): boolean =>
+export const isTradable = (
+  type: HoldingType,
+): type is (typeof TRADABLE_TYPES)[number] =>
   type === 'stock' || type === 'fund' || type === 'crypto';
 
 const sourceSchema = z.enum(['manual', 'screenshot', 'voice', 'csv']);
