@@ -12,7 +12,7 @@ const byCurrency = z.partialRecord(field.currency, field.figure);
 export const snapshotSchema = z.object({
   date: field.date,
   complete: z.boolean(),
-  /** Units per 1 of a common currency: those held, and each base so far. */
+  /** Units per 1 of that day's base: those held so far, and each base since. */
   rates: byCurrency,
   values: z.partialRecord(holdingTypeSchema, byCurrency),
   monthlyIncome: z.partialRecord(paymentKindSchema, byCurrency),
@@ -30,8 +30,8 @@ export const snapshotSchema = z.object({
         quantity: field.figure,
         price: field.figure,
         currency: field.currency,
-        /** The latest split that the quantity and price already follow. */
-        lastSplit: field.date.nullable(),
+        /** The day whose units the quantity and price are in. */
+        unitsOn: field.date,
       }),
     )
     .nullable(),

@@ -1,0 +1,136 @@
+import { groupBy } from '../collections';
+import { knownSplits } from '../holdings/units';
+import { placesOf, type Currency } from '../money/currencies';
+import { Dec } from '../money/decimal';
+import type { Portfolio } from '../portfolio';
+import type { Holding } from '../schemas/holding';
+import type { Instrument } from '../schemas/market';
+import type { Payment, PaymentKind } from '../schemas/payment';
+import { earnedBy, isBookable, matchDividends } from './dividends';
+import { yearlyInterest } from './schedules';
+import { inWindow, windowOn, type DividendWindow } from './window';
+
+/** One source's part in passive income. */
+export interface IncomeLine {
+  kind: PaymentKind;
+  holdingId: string | null;
+  seriesId: string | null;
+  name: string | null;
+  currency: Currency;
+  /** For 12 months, in `currency`, so that the total is divided only once. */
+  yearly: Dec;
+  /** From dividends that went ex before the holding opened. */
+  estimated: boolean;
+}
+
+/** An undeleted holding with its due splits applied. */
+interface Held {
+  holding: Holding;
+  instrument: Instrument | undefined;
+}
+
+function addDividend(
+  lines: IncomeLine[],
+  holding: Holding | null,
+  currency: Currency,
+  yearly: Dec,
+  estimated = false,
+) {
+  const line = lines.find(
+    other => other.currency === currency && other.estimated === estimated,
+  );
+  if (line) {
+    line.yearly = line.yearly.plus(yearly);
+  } else if (yearly.isPositive() && !yearly.isZero()) {
+    lines.push({
+      kind: 'dividend',
+      holdingId: holding?.id ?? null,
+      seriesId: null,
+      name: holding?.name ?? null,
+      currency,
+      yearly,
+      estimated,
+    });
+  }
+}
+
+const paidIn = (payments: Payment[], { today, yearAgo }: DividendWindow) =>
+  payments.filter(
+    ({ payDate, deletedAt }) =>
+      !deletedAt && payDate > yearAgo && payDate <= today,
+  );
+
+function dividendLines(
+  { holding, instrument }: Held,
+  payments: readonly Payment[],
+  window: DividendWindow,
+): IncomeLine[] {
+  const lines: IncomeLine[] = [];
+  const addPaid = ({ currency, amount }: Payment) =>
+    addDividend(lines, holding, currency, new Dec(amount));
+  const events = instrument?.dividends ?? [];
+  const { feed, loose } = matchDividends(holding, events, payments);
+  const splits = knownSplits(holding, instrument);
+  for (const { event, standIns } of inWindow(feed, window)) {
+    if (standIns) {
+      standIns.forEach(addPaid);
+    } else if (event) {
+      const { currency, exDate } = event;
+      const earned = earnedBy(holding, event, splits);
+      if (isBookable(holding, exDate)) {
+        const booked = earned.toDecimalPlaces(placesOf(currency));
+        addDividend(lines, holding, currency, booked);
+      } else {
+        addDividend(lines, holding, currency, earned, true);
+      }
+    }
+  }
+  paidIn(loose, window).forEach(addPaid);
+  return lines;
+}
+
+function interestLine(holding: Holding, today: string): IncomeLine[] {
+  const { id, name, currency, manualValue, rate, maturity } = holding;
+  if (!manualValue || !rate || (maturity ?? today) < today) {
+    return [];
+  }
+  const yearly = yearlyInterest(manualValue, rate);
+  const line = { holdingId: id, seriesId: null, name, currency, yearly };
+  return yearly.isZero()
+    ? []
+    : [{ ...line, kind: 'interest', estimated: false }];
+}
+
+/** The three terms of passive income: dividends, deposits, recurring entries. */
+export function incomeLines(
+  { payments, series }: Portfolio,
+  held: readonly Held[],
+  today: string,
+): IncomeLine[] {
+  const window = windowOn(today);
+  const dividends = groupBy(payments, ({ kind, holdingId }) =>
+    kind === 'dividend' ? (holdingId ?? '') : null,
+  );
+  const lines: IncomeLine[] = [];
+  for (const { currency, amount } of paidIn(dividends.get('') ?? [], window)) {
+    addDividend(lines, null, currency, new Dec(amount));
+  }
+  for (const entry of held) {
+    const paid = dividends.get(entry.holding.id);
+    if (paid || entry.instrument?.dividends.length) {
+      lines.push(...dividendLines(entry, paid ?? [], window));
+    }
+    if (entry.holding.type === 'deposit') {
+      lines.push(...interestLine(entry.holding, today));
+    }
+  }
+  for (const entry of series) {
+    const { id, kind, holdingId, name, currency, payDate, endDate } = entry;
+    if (!entry.deletedAt && payDate <= today && today <= (endDate ?? today)) {
+      const yearly = new Dec(entry.amount).times(12);
+      const line = { kind, holdingId, name, currency, yearly };
+      lines.push({ ...line, seriesId: id, estimated: false });
+    }
+  }
+  return lines;
+}

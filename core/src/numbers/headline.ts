@@ -1,0 +1,101 @@
+import { groupBy } from '../collections';
+import { chartsOf, type ChartRange, type HistoryChart } from '../history/chart';
+import { movesOver } from '../history/moves';
+import { spanOf, timelineOf } from '../history/timeline';
+import { upcomingPayments, type UpcomingPayment } from '../income/upcoming';
+import type { Currency } from '../money/currencies';
+import { roundMoney, roundPercent } from '../money/decimal';
+import type { HoldingType } from '../schemas/holding';
+import type { RateTable } from '../schemas/market';
+import type { PaymentKind } from '../schemas/payment';
+import type { Snapshot } from '../schemas/snapshot';
+import { earlierOf, firstOfMonth } from '../time/calendar';
+import { gapsOf, type Gap, type GapKind } from './gaps';
+import { baseOf, type Numbers } from './numbers';
+import { allocationOf, incomeByKind, sliceOf, type Slice } from './slices';
+
+/** All that Home draws: plain JSON, rounded, and of bounded size. */
+export interface Headline {
+  currency: Currency;
+  /** The user's date when this was computed. */
+  today: string;
+  netWorth: string;
+  monthlyIncome: string;
+  coveragePercent: string | null;
+  spending: string | null;
+  complete: boolean;
+  holdingCount: number;
+  /** For each kind of gap there is: the first one, and how many there are. */
+  gaps: Partial<Record<GapKind, Gap & { count: number }>>;
+  /** When prices were fetched. Null when nothing needs a price or a rate. */
+  refreshedAt: string | null;
+  /** Null when nothing is converted. */
+  rates: { origin: RateTable['origin']; date: string } | null;
+  /** From prices and rates alone. Null on the first day. */
+  changeThisMonth: string | null;
+  incomeByKind: Slice<PaymentKind>[];
+  allocation: Slice<HoldingType>[];
+  history: Record<ChartRange, HistoryChart>;
+  nextPayments: UpcomingPayment[];
+}
+
+/** The rate table, if some holding or income is converted by it. */
+function ratesInUse({ holdings, income, portfolio, currency }: Numbers) {
+  const foreign = (code: Currency | null | undefined) =>
+    code && code !== currency;
+  return holdings.some(({ price }) => foreign(price?.currency)) ||
+    income.some(line => foreign(line.currency)) ||
+    foreign(portfolio.settings.spendingCurrency)
+    ? portfolio.market.rates
+    : null;
+}
+
+/**
+ * The oldest fetch among the quotes in use, so that it never flatters; without
+ * quotes, that of the rates. A symbol that is no longer listed does not count.
+ */
+export function refreshedAt(numbers: Numbers): string | null {
+  const fetches = numbers.holdings.flatMap(({ price, instrument }) =>
+    price?.quote && !instrument?.unknown ? price.quote.fetchedAt : [],
+  );
+  if (fetches.length > 0) {
+    return fetches.reduce(earlierOf);
+  }
+  const rates = ratesInUse(numbers);
+  return rates?.origin === 'feed' ? rates.fetchedAt : null;
+}
+
+export function headlineOf(
+  numbers: Numbers,
+  snapshots: readonly Snapshot[],
+): Headline {
+  const { today, spending, coveragePercent } = numbers;
+  const currency = baseOf(numbers);
+  const days = timelineOf(numbers, snapshots);
+  const gaps = [...groupBy(gapsOf(numbers), gap => gap.kind)];
+  const rates = ratesInUse(numbers);
+  const ratesAsOf = rates?.rates[currency]?.asOf;
+  return {
+    currency,
+    today,
+    netWorth: roundMoney(numbers.netWorth, currency),
+    monthlyIncome: roundMoney(numbers.monthlyIncome, currency),
+    coveragePercent: coveragePercent && roundPercent(coveragePercent),
+    spending: spending && roundMoney(spending, currency),
+    complete: numbers.complete,
+    holdingCount: numbers.holdings.length,
+    gaps: Object.fromEntries(
+      gaps.map(([kind, all]) => [kind, { ...all[0], count: all.length }]),
+    ),
+    refreshedAt: refreshedAt(numbers),
+    rates: rates && {
+      origin: rates.origin,
+      date: (ratesAsOf ?? rates.fetchedAt).slice(0, 10),
+    },
+    changeThisMonth: movesOver(spanOf(days, firstOfMonth(today)))?.gain ?? null,
+    incomeByKind: incomeByKind(numbers).map(sliceOf),
+    allocation: allocationOf(numbers),
+    history: chartsOf(days, today),
+    nextPayments: upcomingPayments(numbers, { limit: 3 }),
+  };
+}
