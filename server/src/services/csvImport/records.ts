@@ -1,0 +1,80 @@
+import { LIMITS } from '@pit/core/limits';
+import { Refusal } from '@pit/core/refusal';
+import type { CsvOptions } from '@pit/core/schemas/csvImport';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+
+/** A row of the file that is not empty. */
+export interface FileRecord {
+  line: number;
+  cells: string[];
+}
+
+/** A statement lists trades and accruals beside what is imported. */
+const MAX_RECORDS = 2 * LIMITS.payments;
+
+const SAVE_AS_CSV = 'Save it as CSV and upload that file.';
+
+function refuseOtherFiles(bytes: Buffer, text: string): void {
+  const start = bytes.toString('hex', 0, 4);
+  if (start === '504b0304' || start === 'd0cf11e0') {
+    throw new Refusal(
+      'unreadable',
+      `This is a spreadsheet or an archive, not a CSV file. ${SAVE_AS_CSV}`,
+    );
+  }
+  // eslint-disable-next-line no-control-regex
+  if (/^%PDF|^\s*(<[?!a-z]|[{[]\s*["{])|[\0-\x08\x0e-\x19]/i.test(text)) {
+    throw new Refusal(
+      'unreadable',
+      'This is not a CSV file: it holds a picture, a document or other data. Export your positions as CSV.',
+    );
+  }
+}
+
+/** Takes off what keeps a spreadsheet from reading a cell as a number or formula. */
+function unguarded(cell: string): string {
+  const text = cell.trim();
+  return (/^="(.*)"$/s.exec(text)?.[1] ?? text.replace(/^'/, '')).trim();
+}
+
+export function readRecordsOf(bytes: Buffer, options: CsvOptions) {
+  const encoding = options.encoding ?? chardet.detect(bytes) ?? '';
+  if (!iconv.encodingExists(encoding)) {
+    throw new Refusal(
+      'unreadable',
+      'The text encoding is not one that can be read. Save the file as UTF-8.',
+    );
+  }
+  const text = iconv.decode(bytes, encoding);
+  refuseOtherFiles(bytes, text);
+  const { data, errors, meta } = Papa.parse<string[]>(
+    text.replace(/\r\n?/g, '\n'),
+    {
+      delimiter: options.delimiter,
+      delimitersToGuess: ['\t', ';', '|', ','],
+      preview: MAX_RECORDS,
+    },
+  );
+  if (meta.truncated) {
+    throw new Refusal(
+      'too_large',
+      `The file has more than ${MAX_RECORDS.toLocaleString('en')} rows.`,
+    );
+  }
+  const broken = errors.find(error => error.type === 'Quotes');
+  if (broken) {
+    throw new Refusal(
+      'unreadable',
+      `Row ${(broken.row ?? 0) + 1} has a quotation mark that is not closed, or the separator is another one. ${SAVE_AS_CSV}`,
+    );
+  }
+  const records: FileRecord[] = data
+    .map((cells, index) => ({ line: index + 1, cells: cells.map(unguarded) }))
+    .filter(record => record.cells.some(Boolean));
+  if (records.length === 0) {
+    throw new Refusal('unreadable', 'The file is empty.');
+  }
+  return { records, encoding };
+}
