@@ -1,0 +1,97 @@
+import { Refusal } from '@pit/core/refusal';
+import type { CsvLayout, CsvOptions } from '@pit/core/schemas/csvImport';
+import { useEffect, useState } from 'react';
+import { Failure } from './controls/Failure';
+import { Mapping } from './Mapping';
+import { Review } from './Review';
+import { useAccount, usePreview } from './usePreview';
+
+const FORMAT_NAMES: Record<CsvLayout['format'], string> = {
+  ibkr: 'Interactive Brokers Activity Statement',
+  export: 'A holdings export of this app',
+  generic: 'A list of positions',
+};
+
+interface Props {
+  file: File;
+  token: string;
+  onCancel(): void;
+  onSaved(summary: string): void;
+}
+
+export function FilePreview({ file, token, onCancel, onSaved }: Props) {
+  const [options, setOptions] = useState<CsvOptions>({});
+  const [edited, setEdited] = useState(false);
+  const { preview, layout } = usePreview(file, token, options);
+  const account = useAccount(token);
+
+  useEffect(() => {
+    const ask = (event: Event) => edited && event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [edited]);
+
+  // eslint-disable-next-line no-alert
+  const mayDiscard = () =>
+    !edited || window.confirm('Discard your changes to the rows?');
+  const readAgain = (changed: CsvOptions) => {
+    if (mayDiscard()) {
+      setOptions(changed);
+      setEdited(false);
+    }
+  };
+
+  const failed = [preview, account].find(query => query.error && !query.data);
+  const error = failed?.error ?? null;
+  const unreadable =
+    error instanceof Refusal && [413, 422].includes(error.status);
+  return (
+    <div className="stack">
+      <section className="card stack">
+        <div className="spread">
+          <div>
+            <h2>{file.name}</h2>
+            <p className="detail">{layout && FORMAT_NAMES[layout.format]}</p>
+          </div>
+          <button onClick={() => mayDiscard() && onCancel()}>
+            {preview.isPending ? 'Cancel' : 'Choose another file'}
+          </button>
+        </div>
+        <Failure error={error} />
+        {failed && !unreadable && (
+          <button className="primary" onClick={() => failed.refetch()}>
+            Try again
+          </button>
+        )}
+        {(layout || unreadable) && (
+          <Mapping
+            layout={layout}
+            options={options}
+            encoding={preview.data?.encoding}
+            stuck={unreadable}
+            onChange={readAgain}
+          />
+        )}
+      </section>
+      {preview.data && account.data ? (
+        <Review
+          key={preview.dataUpdatedAt}
+          preview={preview.data}
+          account={account.data}
+          token={token}
+          onEdit={() => setEdited(true)}
+          onOutdated={account.refetch}
+          onSaved={onSaved}
+        />
+      ) : (
+        !error && (
+          <div className="card stack" role="status">
+            <p className="detail">Reading the file…</p>
+            <div className="shimmer" />
+            <div className="shimmer" />
+          </div>
+        )
+      )}
+    </div>
+  );
+}
