@@ -1,0 +1,26 @@
+import { headlineOf } from '@pit/core/numbers/headline';
+import { computeNumbers } from '@pit/core/numbers/numbers';
+import { createSelector } from '@reduxjs/toolkit';
+import { wordHome } from '../../i18n/wordHome';
+import { selectLoaded, selectPortfolio, selectSnapshots } from './portfolio';
+import { selectNow, selectSample } from './session';
+
+/** Null until a whole copy has loaded and the user has a base currency. */
+export const selectNumbers = createSelector(
+  [selectLoaded, selectPortfolio, selectNow],
+  (loaded, portfolio, now) =>
+    loaded && portfolio.settings.baseCurrency
+      ? computeNumbers(portfolio, now)
+      : null,
+);
+
+export const selectHeadline = createSelector(
+  [selectNumbers, selectSnapshots],
+  (numbers, snapshots) => numbers && headlineOf(numbers, snapshots),
+);
+
+/** What Home draws, and what the first-frame record keeps. */
+export const selectHomeWords = createSelector(
+  [selectHeadline, selectSample, selectNow],
+  (headline, sample, now) => headline && wordHome(headline, { sample, now }),
+);
