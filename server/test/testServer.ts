@@ -52,6 +52,10 @@ export async function startTestServer(options: Options = {}) {
     idle: () => running.idle(),
     async runJobs() {
       await running.idle();
+      // This job is due each minute, and a test's clock may stand still.
+      await running.context.db.query(
+        `UPDATE job_leases SET finished_period = NULL WHERE name = 'settle'`,
+      );
       await runDueJobs(running.context);
     },
 

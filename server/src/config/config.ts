@@ -1,6 +1,6 @@
 import envPaths from 'env-paths';
 import { z } from 'zod';
-import { aiSettings } from './ai';
+import { aiSettings, checkAiSettings } from './ai';
 import { appleSettings } from './apple';
 import { feedSettings } from './feeds';
 import { urlOf } from './kinds';
@@ -48,9 +48,11 @@ export class SetupError extends Error {}
 
 /** Reads the environment, where an empty value counts as unset. */
 export function readConfig(env: Record<string, string | undefined>): Config {
-  const result = settingsSchema.safeParse(
-    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
-  );
+  const result = settingsSchema
+    .superRefine(checkAiSettings)
+    .safeParse(
+      Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+    );
   if (!result.success) {
     throw new SetupError(
       result.error.issues

@@ -3,7 +3,7 @@ import pg from 'pg';
 import { QueryTypes, Sequelize, Transaction, type Options } from 'sequelize';
 import { SetupError, type Config } from '../config/config';
 import { openEmbedded } from './embedded';
-import { migrate } from './migrations';
+import { applyMigrations } from './migrations';
 import { defineModels } from './models';
 
 const scope = new AsyncLocalStorage<Map<string, unknown>>();
@@ -85,7 +85,7 @@ export async function openDatabase(
     await sequelize.authenticate().catch((error: Error) => {
       throw new SetupError(`Cannot reach DATABASE_URL: ${error.message}`);
     });
-    await migrate(sequelize);
+    await db.transaction(() => applyMigrations(sequelize));
   } catch (error) {
     await db.close();
     throw error;

@@ -2,12 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { Cron } from 'croner';
 import { perServer, type Context } from '../services/context';
 import { describeError } from '../services/log';
+import { housekeepingJob } from './housekeeping';
 import type { Job } from './job';
 import { marketJobs } from './market';
 import { purchaseJobs } from './purchases';
+import { settleJob } from './settle';
 
 /** In running order: prices come before the snapshots that use them. */
-export const JOBS: Job[] = [...marketJobs, ...purchaseJobs];
+export const JOBS: Job[] = [
+  ...marketJobs,
+  settleJob,
+  ...purchaseJobs,
+  housekeepingJob,
+];
 
 const LEASE_MS = 45_000;
 
@@ -17,7 +24,7 @@ const runningOf = perServer(() => new Map<string, Promise<void>>());
 async function runLeased(context: Context, job: Job): Promise<void> {
   const { db, clock } = context;
   const periodMs = job.everyMinutes * 60_000;
-  const period = String(Math.floor(clock().getTime() / periodMs));
+  const period = `${Math.floor(clock().getTime() / periodMs)}`;
   const holder = randomUUID();
   const leaseEnd = () => new Date(clock().getTime() + LEASE_MS);
   const updateLease = (fields: string, ...values: unknown[]) =>

@@ -1,10 +1,10 @@
-import type { Endpoint } from './endpoint';
 import { accountEndpoints } from './account';
 import { appleEndpoints } from './apple';
 import { assistantEndpoints } from './assistant';
 import { authEndpoints } from './auth';
 import { billingEndpoints } from './billing';
 import { captureEndpoints } from './capture';
+import { endpoint, type Endpoint } from './endpoint';
 import { exportEndpoints } from './export';
 import { familyEndpoints } from './family';
 import { holdingsEndpoints } from './holdings';
@@ -18,12 +18,27 @@ import { summaryEndpoints } from './summary';
 import { syncEndpoints } from './sync';
 import { writesEndpoints } from './writes';
 
+let document: Promise<object> | undefined;
+
+const documentEndpoint = endpoint(
+  {
+    method: 'get',
+    path: '/openapi.json',
+    summary: 'Read this document',
+    open: true,
+  },
+  () =>
+    (document ??= import('./openApi').then(({ describeApi }) =>
+      describeApi(RESOURCES),
+    )),
+);
+
 /** The whole API, by resource. */
 export const RESOURCES: Record<string, Endpoint[]> = {
   summary: summaryEndpoints,
   sync: syncEndpoints,
   writes: writesEndpoints,
-  status: statusEndpoints,
+  status: [...statusEndpoints, documentEndpoint],
   auth: authEndpoints,
   settings: settingsEndpoints,
   holdings: holdingsEndpoints,

@@ -1,12 +1,17 @@
 import { serverInfoSchema, type ServerInfo } from '@pit/core/schemas/account';
+import { healthSchema, readHealth } from '../services/health';
 import { endpoint } from './endpoint';
 
 export const statusEndpoints = [
   endpoint(
-    { method: 'get', path: '/health', summary: 'Health', open: true },
-    async ({ context }) => {
-      await context.db.query('SELECT 1');
+    {
+      method: 'get',
+      path: '/health',
+      summary: 'Check the database, and read the age of each job',
+      open: true,
+      reply: healthSchema,
     },
+    ({ context }) => readHealth(context),
   ),
   endpoint(
     {

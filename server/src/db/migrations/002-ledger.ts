@@ -53,6 +53,8 @@ CREATE TABLE payments (${RECORD},
 CREATE INDEX payments_changes ON payments (user_id, seq);
 CREATE INDEX payments_dates ON payments (user_id, pay_date, id);
 CREATE INDEX payments_holding ON payments (user_id, holding_id);
+CREATE INDEX payments_series ON payments (user_id, series_id)
+  WHERE series_id IS NOT NULL;
 
 CREATE TABLE series (${RECORD},
   holding_id uuid,

@@ -21,8 +21,8 @@ export const MIGRATIONS = [
 /** Any number, the same on every instance. */
 const MIGRATION_LOCK = 7_460_001;
 
-/** Applies what is missing in one transaction, one instance at a time. */
-export async function migrate(
+/** Applies what is missing, one instance at a time. Call it in a transaction. */
+export async function applyMigrations(
   sequelize: Sequelize,
   migrations = MIGRATIONS,
 ): Promise<void> {
@@ -33,32 +33,30 @@ export async function migrate(
       })
     ).map(row => row.name);
 
-  await sequelize.transaction(async () => {
-    await sequelize.query(`
+  await sequelize.query(`
       SELECT pg_advisory_xact_lock(${MIGRATION_LOCK});
       CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)`);
-    const known = migrations.map(migration => migration.name);
-    if ((await executed()).some(name => !known.includes(name))) {
-      throw new SetupError(
-        'A newer release wrote this database. Upgrade the server to open it.',
-      );
-    }
-    await new Umzug({
-      migrations: migrations.map(({ name, sql }) => ({
-        name,
-        up: () => sequelize.query(sql),
-      })),
-      storage: {
-        executed,
-        async logMigration({ name }) {
-          await sequelize.query('INSERT INTO migrations VALUES ($1)', {
-            bind: [name],
-          });
-        },
-        unlogMigration: () =>
-          Promise.reject(new Error('Migrations only go forward.')),
+  const known = migrations.map(migration => migration.name);
+  if ((await executed()).some(name => !known.includes(name))) {
+    throw new SetupError(
+      'A newer release wrote this database. Upgrade the server to open it.',
+    );
+  }
+  await new Umzug({
+    migrations: migrations.map(({ name, sql }) => ({
+      name,
+      up: () => sequelize.query(sql),
+    })),
+    storage: {
+      executed,
+      async logMigration({ name }) {
+        await sequelize.query('INSERT INTO migrations VALUES ($1)', {
+          bind: [name],
+        });
       },
-      logger: undefined,
-    }).up();
-  });
+      unlogMigration: () =>
+        Promise.reject(new Error('Migrations only go forward.')),
+    },
+    logger: undefined,
+  }).up();
 }
