@@ -1,3 +1,15 @@
-import type { Endpoint } from './endpoint';
+import { deleteAccountSchema } from '@pit/core/schemas/account';
+import { deleteAccount } from '../services/account';
+import { endpoint } from './endpoint';
 
-export const accountEndpoints: Endpoint[] = [];
+export const accountEndpoints = [
+  endpoint(
+    {
+      method: 'delete',
+      path: '/account',
+      summary: 'Erase the account and all of its data',
+      body: deleteAccountSchema,
+    },
+    ({ context, caller }) => deleteAccount(context, caller.id),
+  ),
+];
