@@ -63,7 +63,7 @@ export function standInRoutes(world: World) {
     'POST /auth/verify': ({ body }) => {
       const { email, code } = parseInput(codeCheckSchema, body);
       if (code !== STAND_IN_CODE || !awaitingCode.delete(email)) {
-        throw new Refusal('invalid', 'That code is wrong or has expired.');
+        throw new Refusal('unauthorized', 'That code is wrong or has expired.');
       }
       return openSession(email);
     },
