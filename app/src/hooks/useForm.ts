@@ -1,3 +1,4 @@
+import { Refusal } from '@pit/core/refusal';
 import { useFormik, type FormikErrors } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +38,15 @@ export interface Form<Values> extends FormStatus {
     name: Name,
   ): FieldProps<Values[Name]>;
   change(values: Partial<Values>): void;
+  /** Ends the form with another action than Save, such as removing its record. */
+  finishWith(action: () => Promise<void>): Promise<void>;
+}
+
+/** The write rules refuse a value as "field: problem". */
+function refusedField(error: unknown) {
+  const [, name, problem] =
+    (error instanceof Refusal && /^(\w+): (.+)$/.exec(error.message)) || [];
+  return name && problem ? { name, text: fieldError(problem) } : null;
 }
 
 /** A formik form that one of core's schemas checks. */
@@ -50,6 +60,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
   const [opening] = useState(initialValues);
   const [saved, setSaved] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
+  const [refused, setRefused] = useState<ReturnType<typeof refusedField>>(null);
   // A second tap can come before React draws the button as busy.
   const submitting = useRef(false);
 
@@ -61,21 +72,25 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
     return errors;
   }
 
+  async function attempt(action: () => Promise<boolean | void>) {
+    try {
+      setSaved((await action()) !== false);
+    } catch (error) {
+      const field = refusedField(error);
+      const reason =
+        error instanceof Error ? error.message : t('failedUnknown');
+      setRefused(field);
+      setFailure(t('failed', { reason: field?.text ?? reason }));
+    }
+  }
+
   const formik = useFormik<Values>({
     initialValues: opening,
     validate: values => errorsOf(values) as FormikErrors<Values>,
     validateOnChange: false,
     validateOnBlur: false,
-    async onSubmit(values) {
-      try {
-        const input = schema.parse(toInput(values));
-        setSaved((await onSave(input, values)) !== false);
-      } catch (error) {
-        const reason =
-          error instanceof Error ? error.message : t('failedUnknown');
-        setFailure(t('failed', { reason }));
-      }
-    },
+    onSubmit: values =>
+      attempt(() => onSave(schema.parse(toInput(values)), values)),
   });
 
   // Worked out on each draw, since `toInput` may use more than the values.
@@ -83,9 +98,11 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
   const tried = formik.submitCount > 0 && !saved;
   const blocked = tried && Object.keys(errors).length > 0;
 
-  function change(values: Partial<Values>) {
+  function edit(next: (current: Values) => Values) {
     setSaved(false);
-    void formik.setValues(current => ({ ...current, ...values }));
+    setRefused(null);
+    setFailure(null);
+    void formik.setValues(next);
   }
 
   return {
@@ -94,16 +111,21 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
     saving: formik.isSubmitting,
     saved,
     failure: blocked ? t('checkFields') : failure,
-    change,
+    change: values => edit(current => ({ ...current, ...values })),
+    finishWith: attempt,
     field: name => ({
       value: formik.values[name],
-      onChange: value =>
-        change(Object.fromEntries([[name, value]]) as Partial<Values>),
+      onChange: value => edit(current => ({ ...current, [name]: value })),
       // Passing through an empty field is no mistake yet.
       onBlur: () => {
         void formik.setFieldTouched(name, formik.values[name] !== '');
       },
-      error: tried || formik.touched[name] ? errors[name] : undefined,
+      error:
+        refused?.name === name
+          ? refused.text
+          : tried || formik.touched[name]
+            ? errors[name]
+            : undefined,
     }),
     submit() {
       if (submitting.current) {

@@ -20,6 +20,8 @@ const WORDINGS = [
   [/^may have only letters/, 'symbol'],
   [/^must not be before the first payment$/, 'endDate'],
   [/^must not be in the future$/, 'future'],
+  [/^more would be sold/, 'oversold'],
+  [/^is less than the smallest (\w+)/, 'tooSmall'],
 ] as const;
 
 /** A schema's message as the user reads it beside the field. */
@@ -31,5 +33,5 @@ export function fieldError(message: string): string {
       return i18n.t(`forms:errors.${key}`, { first, second, example });
     }
   }
-  return i18n.t('forms:errors.other', { message });
+  return message.charAt(0).toUpperCase() + message.slice(1);
 }

@@ -5,6 +5,7 @@ export const forms = {
   understood: 'Read as {{value}}',
   choose: 'Choose',
   done: 'Done',
+  more: 'More details',
   clear: 'Clear {{label}}',
   chosen: '{{label}}: {{value}}',
   currency: {
@@ -40,6 +41,8 @@ export const forms = {
     symbol: 'Use only letters, digits and . - ^ = & /',
     endDate: 'Must not be before the first payment',
     future: 'Must not be in the future',
-    other: 'This {{message}}',
+    oversold:
+      'This would sell more than you held then. Check the date and “Held since”, or choose “Fix a mistake”.',
+    tooSmall: 'Is less than the smallest unit of {{first}}',
   },
 } as const;

@@ -1,0 +1,1 @@
+export { useDeleteHolding } from './useDeleteHolding';

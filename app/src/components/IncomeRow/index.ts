@@ -1,0 +1,1 @@
+export { IncomeRow } from './IncomeRow';

@@ -1,0 +1,1 @@
+export { MonthBars } from './MonthBars';

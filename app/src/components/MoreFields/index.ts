@@ -1,0 +1,1 @@
+export { MoreFields } from './MoreFields';

@@ -1,0 +1,1 @@
+export { NotSavedRows } from './NotSavedRows';

@@ -1,0 +1,1 @@
+export { ReceivedRow } from './ReceivedRow';

@@ -1,0 +1,1 @@
+export { UpcomingRow } from './UpcomingRow';

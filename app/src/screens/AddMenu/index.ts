@@ -1,0 +1,1 @@
+export { AddMenu } from './AddMenu';

@@ -1,0 +1,105 @@
+import type { SearchHit } from '@pit/core/schemas/market';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ChoiceField } from '../../components/ChoiceField';
+import { IconBadge } from '../../components/IconBadge';
+import { Label } from '../../components/Label';
+import { TextField } from '../../components/TextField';
+import { useAppSelector } from '../../store/hooks';
+import { selectMarket } from '../../store/selectors/portfolio';
+import { selectOffline } from '../../store/selectors/session';
+import { holdingLooks } from '../../styles/kinds';
+import { LookupNotice } from './LookupNotice';
+import { styles } from './styles';
+import { SymbolSearch } from './SymbolSearch';
+import type { HoldingEditor } from './useHoldingForm';
+import { marketsFor } from './values';
+
+/** The instrument: found by search, or typed where no search can answer. */
+export function SymbolFields({ form, lookup, stored }: HoldingEditor) {
+  const { t } = useTranslation('holdings');
+  const { type, market, symbol, name } = form.values;
+  const offline = useAppSelector(selectOffline);
+  const { quotedMarkets } = useAppSelector(selectMarket);
+  const entry = quotedMarkets.length > 0 && !offline ? 'search' : 'byHand';
+  const [step, setStep] = useState<'search' | 'byHand' | 'chosen'>(
+    symbol ? 'chosen' : entry,
+  );
+  const markets = marketsFor(type);
+
+  function choose(hit: SearchHit) {
+    form.change({ ...hit, currency: stored?.currency ?? hit.currency });
+    setStep('chosen');
+  }
+
+  function change() {
+    if (!stored) {
+      form.change({ symbol: '', name: '', currency: null });
+    }
+    setStep(stored ? 'byHand' : entry);
+  }
+
+  if (step === 'search') {
+    return (
+      <SymbolSearch
+        missing={Boolean(form.field('symbol').error)}
+        onChoose={choose}
+        onByHand={typed => {
+          form.change({ symbol: typed });
+          setStep('byHand');
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      {step === 'chosen' && !form.field('symbol').error ? (
+        <View style={styles.chosen} testID="chosen-symbol">
+          <IconBadge {...holdingLooks[type]} />
+          <View style={styles.grow}>
+            <Label weight="semiBold">{name || symbol}</Label>
+            <Label variant="caption" tone="secondary">
+              {symbol} · {t(`markets.${market}`)}
+            </Label>
+          </View>
+          <Button
+            small
+            variant="quiet"
+            label={t('form.change')}
+            onPress={change}
+          />
+        </View>
+      ) : (
+        <>
+          {markets.length > 1 && (
+            <ChoiceField
+              {...form.field('market')}
+              label={t('form.market')}
+              testID="market"
+              options={markets.map(value => ({
+                value,
+                label: t(`markets.${value}`),
+              }))}
+            />
+          )}
+          <TextField
+            {...form.field('symbol')}
+            onChange={typed => {
+              setStep('byHand');
+              form.change({ symbol: typed });
+            }}
+            label={t('form.symbol')}
+            hint={t(`form.symbolHint.${market}`)}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            testID="symbol"
+          />
+        </>
+      )}
+      <LookupNotice {...lookup} />
+    </>
+  );
+}

@@ -1,0 +1,155 @@
+import { guessInstrument } from '@pit/core/imports/guessInstrument';
+import type { Currency } from '@pit/core/money/currencies';
+import { Dec } from '@pit/core/money/decimal';
+import {
+  isTradable,
+  type Holding,
+  type HoldingInput,
+  type HoldingType,
+} from '@pit/core/schemas/holding';
+import type { Market, Quote } from '@pit/core/schemas/market';
+import {
+  amountText,
+  typedAmount,
+  understoodAmount,
+} from '../../i18n/typedAmount';
+
+export interface HoldingValues {
+  type: HoldingType;
+  market: Market;
+  symbol: string;
+  name: string;
+  quantity: string;
+  /** Null until it is chosen, while the form suggests one. */
+  currency: Currency | null;
+  manualValue: string;
+  /** The amount while a price is typed, and the reverse. */
+  otherValue: string;
+  rate: string;
+  maturity: string;
+  cost: string;
+  heldSince: string;
+  withholdingPercent: string;
+  reason: 'trade' | 'mistake';
+  effectiveDate: string;
+}
+
+const MARKETS_BY_TYPE: Partial<Record<HoldingType, Market[]>> = {
+  stock: ['US', 'EU', 'HK', 'CN'],
+  fund: ['US', 'EU', 'HK', 'CN', 'CNFUND'],
+  crypto: ['CRYPTO'],
+};
+
+export const marketsFor = (type: HoldingType) => MARKETS_BY_TYPE[type] ?? [];
+
+export const valuesOf = (
+  input: Partial<HoldingInput> & { type: HoldingType },
+  today: string,
+): HoldingValues => ({
+  type: input.type,
+  market: input.market ?? marketsFor(input.type)[0] ?? 'US',
+  symbol: input.symbol ?? '',
+  name: input.name ?? '',
+  quantity: isTradable(input.type) ? amountText(input.quantity) : '',
+  currency: input.currency ?? null,
+  manualValue: amountText(input.manualValue),
+  otherValue: '',
+  rate: amountText(input.rate),
+  maturity: input.maturity ?? '',
+  cost: amountText(input.cost),
+  heldSince: input.heldSince ?? '',
+  withholdingPercent: amountText(input.withholdingPercent).replace(/^0$/, ''),
+  reason: input.correction ? 'mistake' : 'trade',
+  effectiveDate: input.effectiveDate ?? today,
+});
+
+/** Another type keeps what was typed, but never reads a price as an amount. */
+export function retyped(
+  values: HoldingValues,
+  type: HoldingType,
+): Partial<HoldingValues> {
+  const markets = marketsFor(type);
+  return {
+    type,
+    market: markets.includes(values.market)
+      ? values.market
+      : (markets[0] ?? values.market),
+    ...(isTradable(type) !== isTradable(values.type) && {
+      manualValue: values.otherValue,
+      otherValue: values.manualValue,
+    }),
+  };
+}
+
+export const currencyOf = (
+  { type, currency, market, symbol }: HoldingValues,
+  quote: Quote | null,
+  base: Currency,
+): Currency =>
+  currency ??
+  (isTradable(type)
+    ? (quote ?? guessInstrument({ symbol, exchange: market })).currency
+    : base);
+
+function differs(text: string, stored: string | null): boolean {
+  const typed = understoodAmount(text);
+  return typed !== null && !(stored !== null && new Dec(typed).eq(stored));
+}
+
+/** Whether the edit changes what income is earned on, and so needs a date. */
+export function isResized(values: HoldingValues, stored?: Holding): boolean {
+  if (stored && isTradable(stored.type) && isTradable(values.type)) {
+    return differs(values.quantity, stored.quantity);
+  }
+  return (
+    stored?.type === 'deposit' &&
+    values.type === 'deposit' &&
+    (differs(values.manualValue, stored.manualValue) ||
+      differs(values.rate, stored.rate))
+  );
+}
+
+interface Setting {
+  stored?: Holding;
+  currency: Currency;
+  today: string;
+  /** Saving says that the manual price is today's, even if it is the same. */
+  confirmsPrice: boolean;
+}
+
+/** What was typed, as the input of core's schema. */
+export function inputFrom(
+  values: HoldingValues,
+  { stored, currency, today, confirmsPrice }: Setting,
+) {
+  const { type, market, symbol, name } = values;
+  const repriced =
+    confirmsPrice || differs(values.manualValue, stored?.manualValue ?? null);
+  return {
+    type,
+    name,
+    currency,
+    manualValue: typedAmount(values.manualValue),
+    manualValueOn: repriced ? today : stored?.manualValueOn,
+    cost:
+      type === 'cash' || type === 'deposit' ? null : typedAmount(values.cost),
+    heldSince: values.heldSince || null,
+    source: stored?.source,
+    ...(isTradable(type) && {
+      market,
+      symbol,
+      // Without a symbol, the symbol's own error is the one to show.
+      name: name.trim() || symbol.trim().toUpperCase() || market,
+      quantity: typedAmount(values.quantity),
+      withholdingPercent: typedAmount(values.withholdingPercent),
+    }),
+    ...(type === 'deposit' && {
+      rate: typedAmount(values.rate),
+      maturity: values.maturity || null,
+    }),
+    ...(isResized(values, stored) &&
+      (values.reason === 'mistake'
+        ? { correction: true }
+        : { effectiveDate: values.effectiveDate })),
+  };
+}

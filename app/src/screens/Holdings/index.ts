@@ -1,0 +1,1 @@
+export { Holdings } from './Holdings';

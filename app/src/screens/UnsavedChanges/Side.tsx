@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Label } from '../../components/Label';
+import type { Fact } from './sides';
+import { styles } from './styles';
+
+interface Props {
+  title: string;
+  facts: Fact[];
+  children?: ReactNode;
+  testID: string;
+}
+
+/** One version of a record. */
+export function Side({ title, facts, children, testID }: Props) {
+  return (
+    <View style={styles.side} testID={testID}>
+      <Label variant="small" weight="semiBold">
+        {title}
+      </Label>
+      <View style={styles.facts}>
+        {facts.map(({ label, text }) => (
+          <View key={label}>
+            <Label variant="caption" tone="secondary">
+              {label}
+            </Label>
+            <Label weight="bold">{text}</Label>
+          </View>
+        ))}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../../styles/theme';
+
+export const styles = StyleSheet.create({
+  list: { paddingTop: space.sm },
+  card: {
+    gap: space.sm,
+    marginHorizontal: space.gutter,
+    marginBottom: space.lg,
+  },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  side: {
+    flexGrow: 1,
+    flexBasis: 116,
+    gap: space.sm,
+    padding: space.md,
+    backgroundColor: colors.page,
+    borderRadius: radius.button,
+  },
+  facts: { flexGrow: 1, gap: space.sm },
+});
