@@ -3,21 +3,22 @@ import { Refusal } from '@pit/core/refusal';
 import type { Request, RequestHandler } from 'express';
 import multer, { MulterError } from 'multer';
 
-const parser = multer({
-  storage: multer.memoryStorage(),
-  limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 4, fieldSize: 200 },
-});
-
 const noFile = (name: string) =>
   new Refusal('invalid', `${name}: must be one file in a multipart form`);
 
 /** Reads a multipart form with one file, which is held in memory alone. */
-export function readUpload(name: string): RequestHandler {
-  const read = parser.single(name);
+export function readUpload(
+  name: string,
+  { fileSize = LIMITS.uploadBytes, fieldSize = 200 } = {},
+): RequestHandler {
+  const read = multer({
+    storage: multer.memoryStorage(),
+    limits: { fileSize, fieldSize, files: 1, fields: 4 },
+  }).single(name);
   return (request, response, next) =>
     read(request, response, (error: unknown) => {
       if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-        const limit = `${LIMITS.uploadBytes / 2 ** 20} MB`;
+        const limit = `${fileSize / 2 ** 20} MB`;
         next(new Refusal('too_large', `That file is larger than ${limit}.`));
       } else {
         next(error || !request.file ? noFile(name) : undefined);
