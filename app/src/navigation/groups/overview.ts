@@ -1,3 +1,9 @@
 import type { ScreenGroup } from './screenGroup';
 
-export const overviewScreens: ScreenGroup = {};
+const breakdowns = () => import('../../screens/Breakdowns');
+
+export const overviewScreens: ScreenGroup = {
+  NetWorthBreakdown: { load: async () => (await breakdowns()).NetWorthScreen },
+  IncomeBreakdown: { load: async () => (await breakdowns()).IncomeScreen },
+  CoverageBreakdown: { load: async () => (await breakdowns()).CoverageScreen },
+};

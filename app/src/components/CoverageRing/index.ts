@@ -1,0 +1,2 @@
+export { CoverageRing } from './CoverageRing';
+export { ringOf } from './geometry';

@@ -1,0 +1,82 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space, tints, TOUCH_TARGET } from '../../styles/theme';
+
+export const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  cards: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingTop: 14,
+    paddingBottom: space.xl,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  shrink: { flexShrink: 1 },
+  status: {
+    minHeight: TOUCH_TARGET,
+    marginTop: -space.xs,
+    marginBottom: -space.sm,
+  },
+  pair: { flexDirection: 'row', gap: space.md },
+  stacked: { flexDirection: 'column' },
+  half: { flex: 1 },
+  figureCard: { justifyContent: 'space-between', gap: space.sm, padding: 14 },
+  cardTitle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  besideRing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  spending: { flexGrow: 1, flexShrink: 1, flexBasis: 52, fontSize: 11 },
+  prompt: { textDecorationLine: 'underline' },
+  allocation: { gap: space.md },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.xs,
+    marginRight: -space.sm,
+  },
+  legendItem: { minWidth: '33.3%', paddingRight: space.xs },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  listTitle: { paddingHorizontal: space.lg, paddingTop: space.lg },
+  tiles: { flexDirection: 'row', alignItems: 'center' },
+  sideTile: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: -2,
+    marginTop: space.lg,
+    borderRadius: radius.card,
+  },
+  leftTile: {
+    backgroundColor: tints.green.soft,
+    transform: [{ rotate: '-10deg' }],
+  },
+  rightTile: {
+    backgroundColor: tints.violet.soft,
+    transform: [{ rotate: '10deg' }],
+  },
+  middleTile: {
+    zIndex: 1,
+    width: 76,
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sheet,
+  },
+  promise: { marginTop: space.md },
+});

@@ -1,0 +1,20 @@
+import { useRefresh } from '../../hooks/useRefresh';
+import { useAppSelector } from '../../store/hooks';
+import { selectHomeWords } from '../../store/selectors/numbers';
+import { RefreshTime } from '../RefreshTime';
+
+/** Home's refresh time, for the header of another tab. */
+export function PricesAt() {
+  const words = useAppSelector(selectHomeWords);
+  const { refreshing, refresh } = useRefresh();
+  return (
+    words && (
+      <RefreshTime
+        text={words.prices.today}
+        action={words.labels.refresh}
+        refreshing={refreshing}
+        onPress={refresh}
+      />
+    )
+  );
+}

@@ -1,0 +1,1 @@
+export { PricesAt } from './PricesAt';

@@ -1,0 +1,1 @@
+export { RefreshTime } from './RefreshTime';

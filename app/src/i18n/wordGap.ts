@@ -1,0 +1,58 @@
+import type { Gap, GapKind } from '@pit/core/numbers/gaps';
+import { formatDate } from './format';
+import type { Caveat } from './homeWords';
+import { i18n } from './i18n';
+
+const t = i18n.getFixedT(null, 'home');
+
+type Fix = 'price' | 'newPrice' | 'refresh' | 'addIncome' | null;
+
+const TREATMENTS: Record<GapKind, [Caveat['tone'], Fix]> = {
+  no_price: ['warning', 'price'],
+  unknown_symbol: ['warning', 'price'],
+  no_price_source: ['warning', 'price'],
+  no_rate: ['warning', 'refresh'],
+  stale_price: ['warning', 'refresh'],
+  stale_rate: ['warning', 'refresh'],
+  manual_price: ['info', 'newPrice'],
+  bundled_rates: ['info', null],
+  dividends_pending: ['info', 'refresh'],
+  no_dividend_source: ['info', 'addIncome'],
+  estimated: ['info', null],
+};
+
+function fixOf(fix: Fix, holdingId: string | null): Caveat['fix'] {
+  if (fix === 'refresh') {
+    return { label: t('fixes.refresh'), to: 'refresh' };
+  }
+  if (!fix || !holdingId) {
+    return undefined;
+  }
+  return {
+    label: t(`fixes.${fix}`),
+    to:
+      fix === 'addIncome'
+        ? { screen: 'PaymentForm', params: { holdingId } }
+        : { screen: 'HoldingForm', params: { id: holdingId, focus: 'price' } },
+  };
+}
+
+/** Words the first of `count` gaps of one kind. The fix is for that first. */
+export function wordGap(
+  { kind, name, currency, date, holdingId }: Gap,
+  count: number,
+): Caveat {
+  const [tone, fix] = TREATMENTS[kind];
+  return {
+    key: kind,
+    tone,
+    text: t(`gaps.${kind}`, {
+      count,
+      others: count - 1,
+      name: name ?? '',
+      currency: currency ?? '',
+      date: date ? formatDate(date) : '',
+    }),
+    fix: fixOf(fix, holdingId),
+  };
+}

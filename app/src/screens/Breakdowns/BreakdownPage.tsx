@@ -1,0 +1,112 @@
+import { groupBy } from '@pit/core/collections';
+import type { Gap } from '@pit/core/numbers/gaps';
+import { FlashList } from '@shopify/flash-list';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CaveatList } from '../../components/CaveatList';
+import { Label } from '../../components/Label';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useOpen } from '../../hooks/useOpen';
+import { useRefresh } from '../../hooks/useRefresh';
+import { wordGap } from '../../i18n/wordGap';
+import { space } from '../../styles/theme';
+import { styles } from './styles';
+
+type Row = ComponentProps<typeof ListRow>;
+
+export interface Section {
+  title?: string;
+  detail?: string;
+  /** Each is worded only when it scrolls into view. */
+  rows: (() => Row)[];
+}
+
+interface Props {
+  title: string;
+  summary: ReactNode;
+  gaps: readonly Gap[];
+  sections: readonly Section[];
+  /** Shown below the summary when there is nothing to list. */
+  empty?: ReactNode;
+  footnote?: string;
+}
+
+type Item = { section: Section; at: number | 'title' };
+
+function Line({ section: { title, detail, rows }, at }: Item) {
+  if (at === 'title') {
+    return title ? (
+      <SectionTitle title={title} detail={detail} />
+    ) : (
+      <View style={styles.untitled} />
+    );
+  }
+  const row = rows[at]?.();
+  return (
+    <View
+      style={[
+        styles.row,
+        at === 0 && styles.firstRow,
+        at === rows.length - 1 && styles.lastRow,
+      ]}>
+      {row && <ListRow divider={at > 0} {...row} />}
+    </View>
+  );
+}
+
+/** A number, why it may not be right, and the lines that add up to it. */
+export function BreakdownPage({
+  title,
+  summary,
+  gaps,
+  sections,
+  empty,
+  footnote,
+}: Props) {
+  const { bottom } = useSafeAreaInsets();
+  const open = useOpen();
+  const { refresh } = useRefresh();
+  const caveats = [...groupBy(gaps, gap => gap.kind).values()].flatMap(all =>
+    all[0] ? wordGap(all[0], all.length) : [],
+  );
+  const items = sections
+    .filter(({ rows }) => rows.length > 0)
+    .flatMap((section): Item[] => [
+      { section, at: 'title' },
+      ...section.rows.map((_, at) => ({ section, at })),
+    ]);
+  return (
+    <Page gradient scroll={false} title={title}>
+      <FlashList
+        data={items}
+        renderItem={({ item }) => <Line {...item} />}
+        getItemType={({ at }) => typeof at}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.top}>
+            {summary}
+            <CaveatList caveats={caveats} onOpen={open} onRefresh={refresh} />
+            {items.length === 0 && empty}
+          </View>
+        }
+        ListFooterComponent={
+          <View style={{ paddingBottom: bottom + space.xl }}>
+            {footnote ? (
+              <Label
+                variant="caption"
+                tone="secondary"
+                align="center"
+                style={styles.footnote}>
+                {footnote}
+              </Label>
+            ) : null}
+          </View>
+        }
+      />
+    </Page>
+  );
+}

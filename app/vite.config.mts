@@ -1,0 +1,40 @@
+import path from 'node:path';
+import { defineConfig } from 'vite';
+import { webFonts } from './web/build/fonts.mts';
+import { pageStyle } from './web/build/pageStyle.mts';
+import { worklets } from './web/build/worklets.mts';
+
+const here = import.meta.dirname;
+const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+
+export default defineConfig({
+  root: path.join(here, 'web'),
+  publicDir: false,
+  plugins: [worklets(), pageStyle(), webFonts(path.join(here, 'src'))],
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: [
+      ...extensions.map(end => `.web${end}`),
+      ...extensions,
+      '.json',
+    ],
+  },
+  build: {
+    outDir: path.join(here, '../dist/web'),
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    modulePreload: { polyfill: false },
+    chunkSizeWarningLimit: 1000,
+    rolldownOptions: {
+      // React Native packages publish JSX in `.js` files.
+      moduleTypes: { '.js': 'jsx' },
+      // Their 'use client' lines mean nothing without server components.
+      checks: { moduleLevelDirective: false },
+      output: {
+        // All that the first frame needs comes in one request.
+        codeSplitting: { groups: [{ name: 'first', tags: ['$initial'] }] },
+      },
+    },
+  },
+});
