@@ -11,6 +11,8 @@ const FAULTS = {
   errorWith200: [200, '{"error":"Upgrade your plan"}'],
 } as const;
 
+const ONLY_EUROS = { base: 'EUR', rates: { EUR: '1' } };
+
 /** `hang` holds replies back until the behaviour changes again. */
 export type Behaviour = 'ok' | 'hang' | keyof typeof FAULTS;
 
@@ -32,7 +34,7 @@ export async function startFeedStandIn() {
   const quotes = new Map<string, object>();
   const events = new Map<string, Events>();
   const hits = new Map<string, object[]>();
-  let rates: object = { base: 'EUR', rates: { EUR: '1' } };
+  let rates: object = ONLY_EUROS;
   let faults: Partial<Record<Kind, Behaviour>> = {};
   const hanging: (() => void)[] = [];
   const requests: { kind: Kind; query: Record<string, string> }[] = [];
@@ -112,6 +114,12 @@ export async function startFeedStandIn() {
     ) {
       faults = Object.fromEntries(kinds.map(kind => [kind, behaviour]));
       hanging.splice(0).forEach(answer => answer());
+    },
+    /** Forgets all data and requests. */
+    reset() {
+      [quotes, events, hits].forEach(known => known.clear());
+      rates = ONLY_EUROS;
+      requests.length = 0;
     },
     async stop() {
       server.closeAllConnections();

@@ -3,15 +3,10 @@ import type { Market, Quote } from '@pit/core/schemas/market';
 import { clientsFor, type Asker, type Client } from './client';
 import { FeedFailure } from './failure';
 import { matcherFor, spell, type Spelled } from './spelling';
+import { believableTime, isBelievable } from './times';
 
 /** `unknown` needs an answer from every source; else it is `failed`. */
 export type QuoteAnswer = Quote | 'unknown' | 'failed';
-
-const DAY_MS = 86_400_000;
-
-/** A time far in the future would make every later one look older. */
-export const believableTime = (asOf: string | null, now: Date): string =>
-  asOf && Date.parse(asOf) <= now.getTime() + DAY_MS ? asOf : now.toISOString();
 
 async function askBatch(
   asker: Asker,
@@ -83,7 +78,11 @@ export async function fetchQuotes(
     for (const symbol of open) {
       const answer = answers.get(symbol);
       const oldest = notBefore.get(symbol) ?? '';
-      if (typeof answer === 'object' && answer.asOf < oldest) {
+      if (
+        typeof answer === 'object' &&
+        answer.asOf < oldest &&
+        isBelievable(oldest, asker.clock())
+      ) {
         answers.set(symbol, 'failed');
       }
     }

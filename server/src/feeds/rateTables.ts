@@ -1,8 +1,8 @@
 import { CURRENCIES, isCurrency } from '@pit/core/money/currencies';
 import { Dec } from '@pit/core/money/decimal';
 import type { RateTable } from '@pit/core/schemas/market';
-import { believableTime } from './quotes';
 import type { Rows } from './rows';
+import { believableTime } from './times';
 
 const rateText = (rate: Dec) => rate.toDecimalPlaces(70).toString();
 

@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import { CURRENCIES } from '@pit/core/money/currencies';
 import type { RateTable } from '@pit/core/schemas/market';
 import { fetchRates } from '../../feeds/rates';
 import { withRatesOf } from '../../feeds/rateTables';
+import { isBelievable } from '../../feeds/times';
 import type { Context } from '../context';
 import { askerOf } from './asker';
 import { BUNDLED_RATES } from './bundledRates';
@@ -43,10 +45,10 @@ function laidOver(stored: RateTable | null, fetched: RateTable | null) {
     return fetched;
   }
   const newestOf = (table: RateTable) => table.rates[table.base]?.asOf ?? '';
-  const hasNews = Object.entries(fetched.rates).some(
-    ([currency, { asOf }]) =>
-      currency !== fetched.base &&
-      asOf >= (stored.rates[currency as RateTable['base']]?.asOf ?? ''),
+  const hasNews = CURRENCIES.some(
+    currency =>
+      (fetched.rates[currency]?.asOf ?? '') >=
+      (stored.rates[currency]?.asOf ?? '0'),
   );
   const [newer, older] =
     newestOf(fetched) >= newestOf(stored)
@@ -66,7 +68,8 @@ async function fetchAndStore(context: Context, policy: Policy) {
   }
   await db.transaction(async () => {
     const stored = await readRates(context);
-    const table = laidOver(stored, fetched);
+    const isSound = stored && isBelievable(stored.fetchedAt, clock());
+    const table = laidOver(isSound ? stored : null, fetched);
     const attempt = attemptAfter(await lastAttempt(context), !table, clock());
     await db.query('UPDATE market_state SET rates_asked = $1', [
       JSON.stringify(attempt),
