@@ -20,7 +20,10 @@ export function markOf({
         quantity: holding.quantity,
         price: price.amount.toFixed(),
         currency: price.currency,
-        unitsOn: laterOf(unitsDay(holding), quoteDay(instrument, price.quote)),
+        // A split learned late then makes good the fall that was marked for it.
+        unitsOn: instrument.eventsFetchedAt
+          ? unitsDay(holding)
+          : laterOf(unitsDay(holding), quoteDay(instrument, price.quote)),
       }
     : null;
 }

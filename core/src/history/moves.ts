@@ -1,5 +1,5 @@
 import { apportionMoney } from '../money/apportion';
-import { roundMoney, sum, ZERO, type Dec } from '../money/decimal';
+import { Dec, roundMoney, sum, ZERO } from '../money/decimal';
 import { worthOf } from '../money/purse';
 import type { Numbers } from '../numbers/numbers';
 import { HOLDING_TYPES, type HoldingType } from '../schemas/holding';
@@ -35,23 +35,25 @@ export function movesOver(span: readonly Day[]): Moves | null {
   const end = round(last.netWorth);
   const exactPrices = sum(rest.map(day => day.prices));
   const exactRates = sum(rest.map(day => day.rates));
-  const exactGain = exactPrices.plus(exactRates);
-  const edits = round(last.netWorth.minus(first.netWorth).minus(exactGain));
-  const gain = round(exactGain);
-  const [prices = '0', rates = '0'] = apportionMoney(
-    [exactPrices, exactRates],
+  const exactEdits = last.netWorth
+    .minus(first.netWorth)
+    .minus(exactPrices.plus(exactRates));
+  const change = new Dec(end).minus(start);
+  const [prices = '0', rates = '0', edits = '0'] = apportionMoney(
+    [exactPrices, exactRates, exactEdits],
     last.base,
+    change,
   );
   return {
     from: first.snapshot.date,
     to: last.snapshot.date,
     start,
     end,
-    change: round(sum([gain, edits])),
+    change: round(change),
     prices,
     rates,
     edits,
-    gain,
+    gain: round(sum([prices, rates])),
   };
 }
 

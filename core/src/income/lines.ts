@@ -1,4 +1,3 @@
-import { groupBy } from '../collections';
 import { knownSplits } from '../holdings/units';
 import { placesOf, type Currency } from '../money/currencies';
 import { Dec } from '../money/decimal';
@@ -8,7 +7,12 @@ import type { Instrument } from '../schemas/market';
 import type { Payment, PaymentKind } from '../schemas/payment';
 import { earnedBy, isBookable, matchDividends } from './dividends';
 import { yearlyInterest } from './schedules';
-import { inWindow, windowOn, type DividendWindow } from './window';
+import {
+  dividendsByHolding,
+  inWindow,
+  windowOn,
+  type DividendWindow,
+} from './window';
 
 /** One source's part in passive income. */
 export interface IncomeLine {
@@ -41,7 +45,7 @@ function addDividend(
   );
   if (line) {
     line.yearly = line.yearly.plus(yearly);
-  } else if (yearly.isPositive() && !yearly.isZero()) {
+  } else if (!yearly.isZero() && yearly.isPositive()) {
     lines.push({
       kind: 'dividend',
       holdingId: holding?.id ?? null,
@@ -108,9 +112,7 @@ export function incomeLines(
   today: string,
 ): IncomeLine[] {
   const window = windowOn(today);
-  const dividends = groupBy(payments, ({ kind, holdingId }) =>
-    kind === 'dividend' ? (holdingId ?? '') : null,
-  );
+  const dividends = dividendsByHolding(payments, window);
   const lines: IncomeLine[] = [];
   for (const { currency, amount } of paidIn(dividends.get('') ?? [], window)) {
     addDividend(lines, null, currency, new Dec(amount));

@@ -29,6 +29,9 @@ export function interestOf(
   through: string,
   after = '',
 ): Booking[] {
+  if (holding.terms.length === 0) {
+    return [];
+  }
   const periods = holding.terms.map(({ from, principal, rate, currency }) => {
     const amount = roundMoney(
       yearlyInterest(principal, rate).div(12),
@@ -41,7 +44,7 @@ export function interestOf(
     earlierOf(holding.deletedOn ?? through, through),
   );
   const start = firstOfMonth(laterOf(openedOn(holding), after));
-  const months = periods.length > 0 ? monthsBetween(start, last) : 0;
+  const months = monthsBetween(start, last);
   const bookings: Booking[] = [];
   let current = 0;
   for (let month = 1; month <= months; month++) {

@@ -1,4 +1,4 @@
-import { byId, groupBy } from '../collections';
+import { byId } from '../collections';
 import { instrumentOf } from '../holdings/instrument';
 import { withSplits } from '../holdings/splits';
 import { knownSplits, priceIn, unitsDay } from '../holdings/units';
@@ -18,7 +18,12 @@ import {
 import { isAutomatic } from './reconcile';
 import { interestOf, occurrencesOf } from './schedules';
 import { nameOf, shownValue } from './shown';
-import { counterpartsIn } from './window';
+import {
+  counterpartsIn,
+  dividendsByHolding,
+  windowOn,
+  type DividendWindow,
+} from './window';
 
 export interface UpcomingPayment {
   /** Unique in one list. */
@@ -62,7 +67,7 @@ function nextDividends(
   { portfolio, today }: Numbers,
   stored: Holding,
   payments: readonly Payment[],
-  yearAgo: string,
+  window: DividendWindow,
 ): Candidate[] {
   const instrument = instrumentOf(stored, portfolio.market);
   if (!instrument?.dividends.length) {
@@ -71,25 +76,32 @@ function nextDividends(
   const holding = withSplits(stored, instrument);
   const splits = knownSplits(holding, instrument);
   const { feed } = matchDividends(holding, instrument.dividends, payments);
-  const counterparts = counterpartsIn(feed);
+  const counterparts = counterpartsIn(feed, window);
   return feed.flatMap((dividend): Candidate[] => {
     const { event, paidOn, standIns } = dividend;
-    if (!event || paidOn <= yearAgo) {
+    if (!event || paidOn <= window.yearAgo) {
       return [];
     }
-    const common = {
-      kind: 'dividend' as const,
+    const expected = (
+      status: Candidate['status'],
+      payDate: string,
+      amountOf: () => Dec,
+    ): Candidate => ({
+      kind: 'dividend',
+      status,
+      payDate,
+      amountOf,
       holdingId: holding.id,
       seriesId: null,
       paymentId: null,
       name: null,
       currency: event.currency,
-    };
+    });
     if (paidOn > today) {
       const certain = event.payDate && isBookable(holding, event.exDate);
       const status = certain ? 'announced' : 'estimated';
       const amountOf = () => earnedBy(holding, event, splits);
-      return standIns ? [] : [{ ...common, status, payDate: paidOn, amountOf }];
+      return standIns ? [] : [expected(status, paidOn, amountOf)];
     }
     if (holding.deletedAt || counterparts.has(dividend)) {
       return [];
@@ -99,8 +111,7 @@ function nextDividends(
       const now = priceIn(perShare, event.exDate, unitsDay(holding), splits);
       return afterWithholding(holding, now.times(holding.quantity));
     };
-    const payDate = addMonths(paidOn, 12);
-    return [{ ...common, status: 'estimated', payDate, amountOf }];
+    return [expected('estimated', addMonths(paidOn, 12), amountOf)];
   });
 }
 
@@ -110,13 +121,11 @@ export function upcomingPayments(
   { limit = 200, holdingId }: { limit?: number; holdingId?: string } = {},
 ): UpcomingPayment[] {
   const { portfolio, today } = numbers;
-  const yearAgo = addMonths(today, -12);
+  const window = windowOn(today);
   // Each schedule pays monthly, so `limit` months hold all that can be listed.
   const through = addMonths(today, Math.min(12, limit + 1));
   const wanted = (id: string | null) => !holdingId || id === holdingId;
-  const dividends = groupBy(portfolio.payments, payment =>
-    payment.kind === 'dividend' ? payment.holdingId : null,
-  );
+  const dividends = dividendsByHolding(portfolio.payments, window);
   const candidates = [
     ...portfolio.holdings
       .filter(({ id, mistake }) => wanted(id) && !mistake)
@@ -125,7 +134,7 @@ export function upcomingPayments(
           numbers,
           holding,
           dividends.get(holding.id) ?? [],
-          yearAgo,
+          window,
         ),
         ...interestOf(holding, through, today).map(due => scheduled(due, null)),
       ]),

@@ -1,4 +1,11 @@
-import { addDays, addMonths, daysBetween } from '../time/calendar';
+import { groupBy } from '../collections';
+import type { Payment } from '../schemas/payment';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  monthsBetween,
+} from '../time/calendar';
 import type { FeedDividend } from './dividends';
 
 /** How far a pay date may drift from one year to the next. */
@@ -12,30 +19,32 @@ export interface DividendWindow {
   waitsAfter: string;
   /** A dividend paid after this day has no counterpart that is paid yet. */
   safeAfter: string;
+  /** Nothing paid on or before this day bears on the window. */
+  relevantAfter: string;
 }
 
 export function windowOn(today: string): DividendWindow {
   return {
     today,
     yearAgo: addMonths(today, -12),
+    relevantAfter: addMonths(addDays(today, -3 * DRIFT_DAYS), -12),
     waitsAfter: addMonths(addDays(today, -DRIFT_DAYS), -12),
     safeAfter: addMonths(addDays(today, DRIFT_DAYS + 1), -12),
   };
 }
 
-const YEAR_DAYS = 365;
-
 /** Each dividend's counterpart of the next year: nearest first, one for one. */
 export function counterpartsIn(
-  feed: readonly FeedDividend[],
+  all: readonly FeedDividend[],
+  { relevantAfter }: DividendWindow,
 ): Map<FeedDividend, FeedDividend> {
-  const days = feed.map(({ paidOn }) => daysBetween('2000-01-01', paidOn));
+  const feed = all.filter(({ paidOn }) => paidOn > relevantAfter);
   const pairs: { old: FeedDividend; next: FeedDividend; drift: number }[] = [];
+  const months = feed.map(({ paidOn }) => monthsBetween('0000-01', paidOn));
   feed.forEach((old, oldIndex) =>
     feed.forEach((next, nextIndex) => {
-      const apart = days[nextIndex]! - days[oldIndex]!;
-      // A cheap test first, with a day's room for leap years.
-      if (Math.abs(apart - YEAR_DAYS) <= DRIFT_DAYS + 1) {
+      // Counting months is cheap, and rules out nearly every pair.
+      if (Math.abs(months[nextIndex]! - months[oldIndex]! - 12) <= 1) {
         const anniversary = addMonths(old.paidOn, 12);
         const drift = Math.abs(daysBetween(anniversary, next.paidOn));
         if (drift <= DRIFT_DAYS) {
@@ -58,8 +67,9 @@ export function counterpartsIn(
 /** The dividends of a feed that count today. */
 export function inWindow(
   feed: readonly FeedDividend[],
-  { today, waitsAfter, safeAfter }: DividendWindow,
+  window: DividendWindow,
 ): FeedDividend[] {
+  const { today, waitsAfter, safeAfter } = window;
   let counterparts: Map<FeedDividend, FeedDividend> | undefined;
   return feed.filter(dividend => {
     const { paidOn } = dividend;
@@ -69,8 +79,19 @@ export function inWindow(
     if (paidOn > safeAfter) {
       return true;
     }
-    counterparts ??= counterpartsIn(feed);
+    counterparts ??= counterpartsIn(feed, window);
     const next = counterparts.get(dividend);
     return !next || next.paidOn > today;
   });
 }
+
+/** The dividend Payments that bear on the window, by holding; '' is none. */
+export const dividendsByHolding = (
+  payments: readonly Payment[],
+  { relevantAfter }: DividendWindow,
+): Map<string, Payment[]> =>
+  groupBy(payments, ({ kind, holdingId, payDate, edited }) =>
+    kind === 'dividend' && (edited || payDate > relevantAfter)
+      ? (holdingId ?? '')
+      : null,
+  );

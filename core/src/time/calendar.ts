@@ -34,11 +34,13 @@ export const monthOf = (date: string): string => date.slice(0, 7);
 
 /** Keeps the day of the month, or takes the last day of a shorter month. */
 export function addMonths(date: string, months: number): string {
-  const year = Number(date.slice(0, 4));
-  const month = Number(date.slice(5, 7)) - 1 + months;
-  const lastDay = new Date(Date.UTC(year, month + 1, 0)).getUTCDate();
-  const day = Math.min(Number(date.slice(8)), lastDay);
-  return new Date(Date.UTC(year, month, day)).toISOString().slice(0, 10);
+  const count = monthsBetween('0000-01', date) + months;
+  const year = Math.floor(count / 12);
+  const month = (count % 12) + 1;
+  const day = date.slice(8);
+  const lastDay =
+    day > '28' ? String(new Date(Date.UTC(year, month, 0)).getUTCDate()) : day;
+  return `${year}-${String(month).padStart(2, '0')}-${earlierOf(day, lastDay)}`;
 }
 
 export const earlierOf = (left: string, right: string): string =>
