@@ -32,14 +32,15 @@ export function Dividends({ held, others, total, choices, onChange }: Props) {
       )}
       {held.length > 0 && (
         <Check {...bind('held')}>
-          Import the {held.length} of these holdings
+          Import {counted(held.length, 'dividend')} of these holdings
         </Check>
       )}
       {others.length > 0 && (
         <Check {...bind('others')}>
-          Import the {others.length} of shares that were sold or left out.{' '}
+          Import {counted(others.length, 'dividend')} of shares that were sold
+          or left out.{' '}
           <span className="detail">
-            They would count towards your monthly income.
+            Anything imported counts towards your monthly income.
           </span>
         </Check>
       )}
@@ -48,7 +49,7 @@ export function Dividends({ held, others, total, choices, onChange }: Props) {
       )}
       <PagedList items={fresh}>
         {({ id, name, payDate, amount, withheld, currency, holdingId }) => (
-          <li key={id} className="spread">
+          <li key={id} className="payment">
             <div>
               <b>{name}</b>
               <p className="detail">

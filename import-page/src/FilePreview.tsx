@@ -1,9 +1,10 @@
 import { Refusal } from '@pit/core/refusal';
 import type { CsvLayout, CsvOptions } from '@pit/core/schemas/csvImport';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Failure } from './controls/Failure';
 import { Mapping } from './Mapping';
 import { Review } from './Review';
+import type { EditGuard } from './useEditGuard';
 import { useAccount, usePreview } from './usePreview';
 
 const FORMAT_NAMES: Record<CsvLayout['format'], string> = {
@@ -15,31 +16,15 @@ const FORMAT_NAMES: Record<CsvLayout['format'], string> = {
 interface Props {
   file: File;
   token: string;
+  guard: EditGuard;
   onCancel(): void;
   onSaved(summary: string): void;
 }
 
-export function FilePreview({ file, token, onCancel, onSaved }: Props) {
+export function FilePreview({ file, token, guard, onCancel, onSaved }: Props) {
   const [options, setOptions] = useState<CsvOptions>({});
-  const [edited, setEdited] = useState(false);
   const { preview, layout } = usePreview(file, token, options);
   const account = useAccount(token);
-
-  useEffect(() => {
-    const ask = (event: Event) => edited && event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [edited]);
-
-  // eslint-disable-next-line no-alert
-  const mayDiscard = () =>
-    !edited || window.confirm('Discard your changes to the rows?');
-  const readAgain = (changed: CsvOptions) => {
-    if (mayDiscard()) {
-      setOptions(changed);
-      setEdited(false);
-    }
-  };
 
   const failed = [preview, account].find(query => query.error && !query.data);
   const error = failed?.error ?? null;
@@ -53,7 +38,7 @@ export function FilePreview({ file, token, onCancel, onSaved }: Props) {
             <h2>{file.name}</h2>
             <p className="detail">{layout && FORMAT_NAMES[layout.format]}</p>
           </div>
-          <button onClick={() => mayDiscard() && onCancel()}>
+          <button onClick={() => guard.discarding(onCancel)}>
             {preview.isPending ? 'Cancel' : 'Choose another file'}
           </button>
         </div>
@@ -69,7 +54,7 @@ export function FilePreview({ file, token, onCancel, onSaved }: Props) {
             options={options}
             encoding={preview.data?.encoding}
             stuck={unreadable}
-            onChange={readAgain}
+            onChange={changed => guard.discarding(() => setOptions(changed))}
           />
         )}
       </section>
@@ -79,7 +64,7 @@ export function FilePreview({ file, token, onCancel, onSaved }: Props) {
           preview={preview.data}
           account={account.data}
           token={token}
-          onEdit={() => setEdited(true)}
+          onEdit={() => guard.setEdited(true)}
           onOutdated={account.refetch}
           onSaved={onSaved}
         />

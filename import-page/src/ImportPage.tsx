@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { call } from './api';
 import { Importer } from './Importer';
 import { SignIn } from './SignIn';
+import { useEditGuard } from './useEditGuard';
 
 function createClient(onSessionEnd: () => void): QueryClient {
   const onError = (error: Error) => {
@@ -32,6 +33,7 @@ export function ImportPage() {
   const [session, setSession] = useState<Session | null>(null);
   const [ended, setEnded] = useState(false);
   const [client] = useState(() => createClient(() => setEnded(true)));
+  const guard = useEditGuard();
   const signedIn = session && !ended;
 
   const signOut = () => {
@@ -50,7 +52,9 @@ export function ImportPage() {
             <p>Passive Income Tracker</p>
             <h1>Import holdings</h1>
           </div>
-          {signedIn && <button onClick={signOut}>Sign out</button>}
+          {signedIn && (
+            <button onClick={() => guard.discarding(signOut)}>Sign out</button>
+          )}
         </div>
       </header>
       <main className="column">
@@ -66,7 +70,7 @@ export function ImportPage() {
         {/* Only hidden when the session ends, so the same user keeps their edits. */}
         {session && (
           <div hidden={ended}>
-            <Importer key={session.userId} session={session} />
+            <Importer key={session.userId} session={session} guard={guard} />
           </div>
         )}
       </main>

@@ -3,9 +3,16 @@ import { useState } from 'react';
 import { Badge } from './controls/Badge';
 import { FilePicker } from './FilePicker';
 import { FilePreview } from './FilePreview';
+import type { EditGuard } from './useEditGuard';
 
 /** Choose a file, review it, see what was saved. */
-export function Importer({ session }: { session: Session }) {
+export function Importer({
+  session,
+  guard,
+}: {
+  session: Session;
+  guard: EditGuard;
+}) {
   const [file, setFile] = useState<File | null>(null);
   const [saved, setSaved] = useState<string | null>(null);
   const startOver = () => {
@@ -33,7 +40,11 @@ export function Importer({ session }: { session: Session }) {
       file={file}
       token={session.token}
       onCancel={startOver}
-      onSaved={setSaved}
+      guard={guard}
+      onSaved={summary => {
+        guard.setEdited(false);
+        setSaved(summary);
+      }}
     />
   ) : (
     <FilePicker onPick={setFile} />

@@ -48,7 +48,13 @@ export function RowEditor({ planned: { row, problems }, onChange }: Props) {
     const { value, onChange: change, ...field } = bind(name);
     const empty = name === 'name' ? '' : undefined;
     return (
-      <Field {...field}>
+      <Field
+        {...field}
+        hint={
+          value && value === row.isin
+            ? 'This is an ISIN. With the ticker, its price can refresh.'
+            : undefined
+        }>
         {control => (
           <input
             {...control}

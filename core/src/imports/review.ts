@@ -89,12 +89,14 @@ function updated(holding: Holding, row: ReviewRow): Partial<HoldingInput> {
 }
 
 function check(fields: Partial<HoldingInput>) {
-  const result = holdingInputSchema.safeParse(fields);
-  const problems: Problems = {};
+  // With no currency the schema would stop before it names what else is missing.
+  const { currency = 'USD' } = fields;
+  const result = holdingInputSchema.safeParse({ ...fields, currency });
+  const problems: Problems = fields.currency ? {} : { currency: 'is required' };
   for (const { path, message } of result.error?.issues ?? []) {
     problems[path[0] as keyof Problems] ??= message;
   }
-  return { input: result.data ?? null, problems };
+  return { input: (fields.currency && result.data) ?? null, problems };
 }
 
 function planRow(

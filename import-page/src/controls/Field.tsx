@@ -29,7 +29,7 @@ export function Field({ label, error, doubt, hint, children }: Props) {
         'aria-describedby': `${id}-note`,
       })}
       <p id={`${id}-note`} className={`detail ${tone}`}>
-        {error ?? (doubt ? 'Check this against your file.' : hint)}
+        {error ?? hint ?? (doubt && 'Check this: the file leaves it open.')}
       </p>
     </div>
   );

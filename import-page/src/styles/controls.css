@@ -81,6 +81,7 @@ select {
   align-items: center;
   gap: 12px;
   min-height: var(--target);
+  padding-block: 2px;
   cursor: pointer;
 }
 .check input {

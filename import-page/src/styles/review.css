@@ -18,6 +18,12 @@
 .row select {
   font-size: 0.875rem;
 }
+.payment {
+  display: grid;
+  grid-template-columns: 1fr auto;
+  align-items: center;
+  gap: 16px;
+}
 .editor {
   margin-block: 8px;
   padding: 16px;

@@ -22,7 +22,7 @@ const NUMBER_ROLES = [
 ] as const;
 const DATE_ROLES = ['priceDate', 'heldSince', 'maturity'] as const;
 export type NumberRole = (typeof NUMBER_ROLES)[number];
-export type DateRole = (typeof DATE_ROLES)[number];
+type DateRole = (typeof DATE_ROLES)[number];
 
 /** One row of a table, read by role. */
 export interface Cells {
@@ -41,8 +41,9 @@ export function cellReader(
 ): (record: FileRecord) => Cells {
   const cellsOf = (role: ColumnRole) => columnOf(body, mapping[role]);
   const numbers = NUMBER_ROLES.flatMap(cellsOf);
+  const exported = isOwnExport(headings);
   const isUntouchedExport =
-    isOwnExport(headings) && !numbers.some(cell => cell.includes(','));
+    exported && !numbers.some(cell => cell.includes(','));
   const tableMark =
     options.decimalMark ?? (isUntouchedExport ? '.' : provenMark(numbers));
   const marks = new Map(
@@ -57,8 +58,9 @@ export function cellReader(
   return ({ line, cells }) => {
     const text = (role: ColumnRole) => {
       const cell = cells[mapping[role] ?? -1] ?? '';
-      // "NA" is a ticker.
-      return isBlank(cell) && !(role === 'symbol' && cell === 'NA') ? '' : cell;
+      // "NA" is a ticker, and in an export "-" is what the user typed.
+      const literal = exported || (role === 'symbol' && cell === 'NA');
+      return !literal && isBlank(cell) ? '' : cell;
     };
     return {
       text,

@@ -1,6 +1,7 @@
 import { Refusal } from '@pit/core/refusal';
 import type { CsvOptions } from '@pit/core/schemas/csvImport';
 import * as field from '@pit/core/schemas/fields';
+import { addDays } from '@pit/core/time/calendar';
 
 export type DateOrder = CsvOptions['dateOrder'];
 
@@ -9,6 +10,10 @@ const YEAR_FIRST =
 const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?!\d)/;
 const DAY_THEN_NAME = /^(\d\d?)[-. ]+(\p{L}{3,})[-., ]+(\d{4}|\d\d)(?!\d)/u;
 const NAME_THEN_DAY = /^(\p{L}{3,})[. ]+(\d\d?)[, ]+(\d{4})/u;
+
+/** How a spreadsheet saves a date whose cell has lost its format. */
+const DAY_NUMBER = /^[2-7]\d{4}(\.\d+)?$/;
+const SPREADSHEET_DAY_ZERO = '1899-12-30';
 
 const MONTH_NAMES = ['en', 'de', 'fr', 'ru'].flatMap(locale => {
   const names = new Intl.DateTimeFormat(locale, {
@@ -53,6 +58,9 @@ export function readDate(
   order: DateOrder,
   line: number,
 ): string | null {
+  if (DAY_NUMBER.test(cell)) {
+    return addDays(SPREADSHEET_DAY_ZERO, Math.floor(Number(cell)));
+  }
   let parts = YEAR_FIRST.exec(cell);
   if (parts) {
     return dateOf(parts[1], parts[2] ?? parts[4], parts[3] ?? parts[5]);

@@ -1,16 +1,25 @@
+import { entriesOf } from '@pit/core/collections';
 import { Refusal } from '@pit/core/refusal';
+import { plainHeading } from './headings';
 import type { FileRecord } from './records';
 
 /** The broker translates these. English first, then Russian. */
 const SECTIONS = {
-  statement: /^Statement$/,
-  account: /^(Account Information|Информация о счете)$/,
-  positions: /^((Long |Short )?Open Positions|Открытые позиции)$/,
-  cash: /^(Cash Report|Отчет о денежных средствах)$/,
-  dividends: /^(Dividends|Payment In Lieu Of Dividends|Дивиденды)$/,
-  tax: /^(Withholding Tax|Удерживаемый налог)$/,
-  instruments:
-    /^(Financial Instrument Information|Информация о финансовом инструменте)$/,
+  statement: ['Statement'],
+  account: ['Account Information', 'Информация о счете'],
+  positions: [
+    'Open Positions',
+    'Long Open Positions',
+    'Short Open Positions',
+    'Открытые позиции',
+  ],
+  cash: ['Cash Report', 'Отчет о денежных средствах'],
+  dividends: ['Dividends', 'Payment In Lieu Of Dividends', 'Дивиденды'],
+  tax: ['Withholding Tax', 'Удерживаемый налог'],
+  instruments: [
+    'Financial Instrument Information',
+    'Информация о финансовом инструменте',
+  ],
 };
 
 const COLUMNS = {
@@ -29,7 +38,7 @@ const COLUMNS = {
   exchange: ['Listing Exch', 'Биржа', 'Биржа листинга'],
   type: ['Type', 'Тип'],
 };
-export type Column = keyof typeof COLUMNS;
+type Column = keyof typeof COLUMNS;
 
 /** A `Data` row, read by the latest header of its section. */
 export interface Entry {
@@ -49,25 +58,40 @@ export const unknownLanguage = () =>
     'This Interactive Brokers statement is in a language or layout that is not recognised. Export an Activity Statement in English.',
   );
 
+function finderOf<Key extends string>(names: Record<Key, string[]>) {
+  const keys = new Map(
+    entriesOf(names).flatMap(([key, spellings]) =>
+      spellings.map(name => [plainHeading(name), key] as const),
+    ),
+  );
+  return (text = '') => keys.get(plainHeading(text));
+}
+const sectionCalled = finderOf(SECTIONS);
+const columnCalled = finderOf(COLUMNS);
+const rowKindCalled = finderOf({
+  header: ['Header'],
+  data: ['Data'],
+  other: ['Total', 'SubTotal', 'Notes'],
+});
+
 export const isStatement = (records: FileRecord[]): boolean =>
   records
     .slice(0, 20)
     .some(
       ({ cells }) =>
-        cells[1] === 'Header' &&
-        Object.values(SECTIONS).some(name => name.test(cells[0] ?? '')),
+        sectionCalled(cells[0]) && rowKindCalled(cells[1]) === 'header',
     );
 
-function entryOf(line: number, cells: string[], header: string[]): Entry {
-  const indexOf = (column: Column) =>
-    header.findIndex(heading => COLUMNS[column].includes(heading));
-  const get = (column: Column) => cells[indexOf(column)] ?? '';
+type Header = (Column | undefined)[];
+
+function entryOf(line: number, cells: string[], header: Header): Entry {
+  const get = (column: Column) => cells[header.indexOf(column)] ?? '';
   return {
     line,
     cells,
     get,
     need(column) {
-      if (indexOf(column) < 0) {
+      if (!header.includes(column)) {
         throw unknownLanguage();
       }
       return get(column);
@@ -75,6 +99,7 @@ function entryOf(line: number, cells: string[], header: string[]): Entry {
   };
 }
 
+/** Refuses a statement of which a part would go missing. */
 export function readSections(records: FileRecord[]): Sections {
   const sections: Sections = {
     statement: [],
@@ -85,27 +110,30 @@ export function readSections(records: FileRecord[]): Sections {
     tax: [],
     instruments: [],
   };
-  const names = Object.keys(SECTIONS) as (keyof Sections)[];
-  const headers = new Map<string, string[]>();
-  for (const {
-    line,
-    cells: [title = '', kind, ...cells],
-  } of records) {
-    if (kind === 'Header') {
-      headers.set(title, cells);
-    } else if (kind === 'Data') {
-      const entry = entryOf(line, cells, headers.get(title) ?? []);
-      const name = names.find(key => SECTIONS[key].test(title));
+  const headers = new Map<string, Header>();
+  for (const { line, cells: all } of records) {
+    const [title = '', kindCell, ...cells] = all;
+    const name = sectionCalled(title);
+    const kind = rowKindCalled(kindCell);
+    if (kind === 'header') {
+      headers.set(name ?? title, cells.map(columnCalled));
+    } else if (kind === 'data') {
+      const entry = entryOf(line, cells, headers.get(name ?? title) ?? []);
       if (name) {
         sections[name].push(entry);
-      } else if (entry.get('discriminator') === 'Summary') {
-        // Positions under a title that is not known would go missing.
+      } else if (isSummary(entry.get('discriminator'))) {
         throw unknownLanguage();
       }
+    } else if (!kind && all.some(sectionCalled)) {
+      throw unknownLanguage();
     }
   }
   return sections;
 }
+
+/** A position's own row. Its `Lot` rows repeat the quantity. */
+export const isSummary = (discriminator: string): boolean =>
+  plainHeading(discriminator) === 'summary';
 
 /** The value of a row such as "Base Currency, EUR". */
 export const factOf = (entries: Entry[], name: RegExp): string =>

@@ -8,6 +8,7 @@ import { readDate } from './dates';
 import { readDividends } from './ibkrDividends';
 import {
   factOf,
+  isSummary,
   readSections,
   unknownLanguage,
   type Sections,
@@ -17,7 +18,7 @@ import { Outcome } from './outcome';
 import type { FileRecord } from './records';
 import { kindCalled } from './rowKinds';
 
-const ENDING_CASH = /^(Ending Cash|Остаток средств на конец периода)$/;
+const ENDING_CASH = /^(Ending Cash|Остаток средств на конец периода)$/i;
 const NUMBER_COLUMNS = [
   'quantity',
   'cost',
@@ -45,8 +46,7 @@ function readPositions(
   );
   const rows = new Map<string, ReviewRow>();
   for (const entry of sections.positions) {
-    // `Lot` rows repeat the quantity.
-    if ((entry.get('discriminator') || 'Summary') !== 'Summary') {
+    if (!isSummary(entry.need('discriminator'))) {
       continue;
     }
     const { line } = entry;

@@ -21,6 +21,12 @@ const REASONS: Record<SkippedRow['why'], string> = {
   correction: 'It corrects a dividend that is not in this statement.',
 };
 
+export const tooManyHoldings = () =>
+  new Refusal(
+    'too_large',
+    `The file lists more than the limit of ${LIMITS.holdings.toLocaleString('en')} holdings.`,
+  );
+
 export type RowFields = Omit<ReviewRow, 'id' | 'source'>;
 
 /** What became of each row of a file. */
@@ -30,10 +36,7 @@ export class Outcome {
 
   add(fields: RowFields): ReviewRow {
     if (this.rows.length === LIMITS.holdings) {
-      throw new Refusal(
-        'too_large',
-        `The file lists more than the limit of ${LIMITS.holdings.toLocaleString('en')} holdings.`,
-      );
+      throw tooManyHoldings();
     }
     const name = shortened(fields.name);
     const row: ReviewRow = { id: randomUUID(), ...fields, name, source: 'csv' };

@@ -1,3 +1,4 @@
+import { LIMITS } from '@pit/core/limits';
 import { Refusal } from '@pit/core/refusal';
 import type {
   ColumnMapping,
@@ -8,7 +9,8 @@ import { cellReader, type Cells } from './cells';
 import { unitOf } from './currencies';
 import { exportRow } from './exportRow';
 import { isOwnExport, isUsable } from './headings';
-import { Outcome, shortened } from './outcome';
+import { isNumber } from './numbers';
+import { Outcome, shortened, tooManyHoldings } from './outcome';
 import {
   amountRow,
   tradableRow,
@@ -25,7 +27,8 @@ import {
   type Table,
 } from './tables';
 
-const MAX_COLUMNS = 200;
+/** Leaves room for rows that are skipped. */
+const MAX_ROWS = 4 * LIMITS.holdings;
 
 function readRow(
   cells: Cells,
@@ -94,7 +97,7 @@ function readTable(
 
 const layoutOf = (table: Table, mapping: ColumnMapping): CsvLayout => ({
   format: isOwnExport(table.headings) ? 'export' : 'generic',
-  columns: table.headings.slice(0, MAX_COLUMNS).map((heading, column) => ({
+  columns: table.headings.map((heading, column) => ({
     heading: shortened(heading),
     sample: shortened(
       columnOf(table.body.slice(0, 20), column).find(Boolean) ?? '',
@@ -105,6 +108,9 @@ const layoutOf = (table: Table, mapping: ColumnMapping): CsvLayout => ({
 
 /** Any list of positions. An edited mapping serves every table like the first. */
 export function readPositionList(records: FileRecord[], options: CsvOptions) {
+  if (records.length > MAX_ROWS) {
+    throw tooManyHoldings();
+  }
   const tables = findTables(records);
   const histories = new Set(tables.filter(isHistory));
   const lists = tables.filter(table => !histories.has(table));
@@ -126,6 +132,19 @@ export function readPositionList(records: FileRecord[], options: CsvOptions) {
         'The file needs a column with a symbol, ISIN or name, and one with a quantity or value. Choose them, or check the separator.',
       );
     }
+    records
+      .filter(
+        ({ line, cells }) =>
+          line < (tables[0]?.line ?? 0) && cells.filter(isNumber).length > 1,
+      )
+      .forEach(({ line, cells }) =>
+        outcome.skip(
+          line,
+          cells.find(Boolean) ?? '',
+          'unreadable',
+          'It stands above the first headings that are recognised.',
+        ),
+      );
     for (const table of tables) {
       const mapping =
         table.headings.join() === main.headings.join()

@@ -137,7 +137,8 @@ export function tradableRow(
   );
 
   const doubts = new Set<RowFields['doubts'][number]>(instrument.doubts);
-  if (!unit && instrument.market === 'US') {
+  const column = currencyOf(unitOf(cells.text('currency'), fallback));
+  if (unit ? column && column !== currency : instrument.market === 'US') {
     doubts.add('currency');
   }
   const mayBePence =

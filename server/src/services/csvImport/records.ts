@@ -13,10 +13,13 @@ export interface FileRecord {
 
 /** A statement lists trades and accruals beside what is imported. */
 const MAX_RECORDS = 2 * LIMITS.payments;
+const MAX_COLUMNS = 500;
+/** Nothing that is imported is nearly as long. */
+const MAX_CELL_CHARACTERS = 1000;
 
 const SAVE_AS_CSV = 'Save it as CSV and upload that file.';
 
-function refuseOtherFiles(bytes: Buffer, text: string): void {
+function refuseSpreadsheet(bytes: Buffer): void {
   const start = bytes.toString('hex', 0, 4);
   if (start === '504b0304' || start === 'd0cf11e0') {
     throw new Refusal(
@@ -24,22 +27,26 @@ function refuseOtherFiles(bytes: Buffer, text: string): void {
       `This is a spreadsheet or an archive, not a CSV file. ${SAVE_AS_CSV}`,
     );
   }
+}
+
+function refuseOtherFiles(text: string): void {
   // eslint-disable-next-line no-control-regex
   if (/^%PDF|^\s*(<[?!a-z]|[{[]\s*["{])|[\0-\x08\x0e-\x19]/i.test(text)) {
     throw new Refusal(
       'unreadable',
-      'This is not a CSV file: it holds a picture, a document or other data. Export your positions as CSV.',
+      'This is not a CSV file: it holds a picture, a document or other data that is not plain text. Export your positions as CSV.',
     );
   }
 }
 
 /** Takes off what keeps a spreadsheet from reading a cell as a number or formula. */
 function unguarded(cell: string): string {
-  const text = cell.trim();
+  const text = cell.slice(0, MAX_CELL_CHARACTERS).trim();
   return (/^="(.*)"$/s.exec(text)?.[1] ?? text.replace(/^'/, '')).trim();
 }
 
 export function readRecordsOf(bytes: Buffer, options: CsvOptions) {
+  refuseSpreadsheet(bytes);
   const encoding = options.encoding ?? chardet.detect(bytes) ?? '';
   if (!iconv.encodingExists(encoding)) {
     throw new Refusal(
@@ -48,7 +55,8 @@ export function readRecordsOf(bytes: Buffer, options: CsvOptions) {
     );
   }
   const text = iconv.decode(bytes, encoding);
-  refuseOtherFiles(bytes, text);
+  refuseOtherFiles(text);
+  // Papa Parse is pinned: 5.7 takes decimal commas for the separator.
   const { data, errors, meta } = Papa.parse<string[]>(
     text.replace(/\r\n?/g, '\n'),
     {
@@ -57,10 +65,10 @@ export function readRecordsOf(bytes: Buffer, options: CsvOptions) {
       preview: MAX_RECORDS,
     },
   );
-  if (meta.truncated) {
+  if (meta.truncated || data.some(cells => cells.length > MAX_COLUMNS)) {
     throw new Refusal(
       'too_large',
-      `The file has more than ${MAX_RECORDS.toLocaleString('en')} rows.`,
+      `The file has more than ${MAX_RECORDS.toLocaleString('en')} rows or ${MAX_COLUMNS} columns.`,
     );
   }
   const broken = errors.find(error => error.type === 'Quotes');

@@ -2,7 +2,7 @@ import { unitOf } from './currencies';
 import type { HoldingType } from '@pit/core/schemas/holding';
 import type { Cells } from './cells';
 
-export type RowKind = HoldingType | 'total' | 'bond' | 'derivative';
+type RowKind = HoldingType | 'total' | 'bond' | 'derivative';
 
 /** The first that fits a type cell counts: a "Bond ETF" is a fund. */
 const TYPE_WORDS: [RowKind, RegExp][] = [
@@ -58,12 +58,13 @@ export function kindOf(cells: Cells, label: string): RowKind | undefined {
     return stated;
   }
   const atPar = cells.number('price')?.eq(1) ?? true;
-  if (
+  // `USD` and `CASH` are also the tickers of real securities.
+  const isCash =
     cashUnitOf(symbol) || /^cash$/i.test(symbol)
       ? !counted || atPar
       : CASH_NAME.test(`${symbol} ${name}`) &&
-        (quantity === null || (!symbol && atPar))
-  ) {
+        (quantity === null || (!symbol && atPar));
+  if (isCash) {
     return 'cash';
   }
   if (OPTION_SYMBOL.test(symbol)) {
