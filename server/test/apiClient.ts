@@ -10,7 +10,7 @@ export function apiClient(url: () => string, token?: string) {
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(!isRaw && { 'Content-Type': 'application/json' }),
       },
-      body: isRaw ? body : JSON.stringify(body),
+      body: isRaw ? (body as RequestInit['body']) : JSON.stringify(body),
     });
     const isJson = response.headers.get('content-type')?.includes('json');
     return {
@@ -35,9 +35,9 @@ export function apiClient(url: () => string, token?: string) {
     send,
     ok,
     get: (path: string) => ok('GET', path),
-    addHolding: async (holding: object, id = randomUUID()) =>
+    addHolding: async (holding: object, id: string = randomUUID()) =>
       (await ok('PUT', `/holdings/${id}`, holding)).holding,
-    addPayment: (payment: object, id = randomUUID()) =>
+    addPayment: (payment: object, id: string = randomUUID()) =>
       ok('PUT', `/payments/${id}`, payment),
   };
 }
