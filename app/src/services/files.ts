@@ -1,17 +1,12 @@
 import RNFS from 'react-native-fs';
 
 /** Private to the app, left out of device backups, and open to the share sheet. */
-const FOLDER = `${RNFS.CachesDirectoryPath}/exports`;
+const FOLDER = `${RNFS.CachesDirectoryPath}/temporary`;
 
-/** Gives the file's path. */
-export async function writeTemporaryFile(
-  name: string,
-  text: string,
-): Promise<string> {
+/** Where to write a file that `removeTemporaryFiles` will find. */
+export async function temporaryPath(name: string): Promise<string> {
   await RNFS.mkdir(FOLDER);
-  const path = `${FOLDER}/${name}`;
-  await RNFS.writeFile(path, text, 'utf8');
-  return path;
+  return `${FOLDER}/${name}`;
 }
 
 export async function removeFile(path: string): Promise<void> {

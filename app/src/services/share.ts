@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
-import { removeFile, writeTemporaryFile } from './files';
+import { removeFile, temporaryPath } from './files';
 
 export interface OutgoingFile {
   name: string;
@@ -13,9 +14,10 @@ const ANDROID_READING_MS = 5 * 60_000;
 
 /** Opens the share sheet. False when the user closed it without sharing. */
 export async function shareFile(file: OutgoingFile): Promise<boolean> {
-  const path = await writeTemporaryFile(file.name, file.text);
+  const path = await temporaryPath(file.name);
   let stillRead = false;
   try {
+    await RNFS.writeFile(path, file.text, 'utf8');
     const { success } = await Share.open({
       url: `file://${path}`,
       type: file.mediaType,

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Shimmer } from '../../components/Shimmer';
+import { useUnsaved } from '../../hooks/useUnsaved';
+import { useAppSelector } from '../../store/hooks';
+import { selectLoaded } from '../../store/selectors/portfolio';
+import { AccountGroup } from './AccountGroup';
+import { DataGroup } from './DataGroup';
+import { GeneralGroup } from './GeneralGroup';
+import { PlanCard } from './PlanCard';
+import { RemindersGroup } from './RemindersGroup';
+import { styles } from './styles';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const loaded = useAppSelector(selectLoaded);
+  const unsaved = useUnsaved('settings');
+  return (
+    <Page title={t('title')} testID="settings-screen">
+      {loaded ? (
+        <>
+          <PlanCard />
+          {unsaved && unsaved.status !== 'waiting' && (
+            <Notice
+              tone="warning"
+              text={t('unsaved')}
+              action={{
+                label: t('review'),
+                onPress: () => navigation.navigate('UnsavedChanges'),
+              }}
+              style={styles.notice}
+            />
+          )}
+          <GeneralGroup />
+          <RemindersGroup />
+        </>
+      ) : (
+        <Shimmer height={240} />
+      )}
+      <DataGroup />
+      <AccountGroup />
+    </Page>
+  );
+}
