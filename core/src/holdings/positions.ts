@@ -50,23 +50,23 @@ export function logOf(
 }
 
 /**
- * The quantity when `day` opens, in that day's units. Before the holding opens
- * it is the opening quantity, on which the day-one estimate rests.
+ * Gives the quantity when a day opens, in that day's units. Before the holding
+ * opens it is the opening quantity, on which the day-one estimate rests.
  */
-export function quantityAtOpen(
-  holding: Holding,
-  day: string,
-  splits: readonly Split[],
-): Dec {
-  if (holding.deletedOn && holding.deletedOn < day) {
-    return ZERO;
-  }
-  let total: Dec | undefined;
-  for (const { date, change, typedOn } of holding.positions) {
-    if (!total || date < day) {
-      const part = quantityIn(new Dec(change), typedOn, day, splits);
-      total = total ? total.plus(part) : part;
+export function quantitiesAtOpen(holding: Holding, splits: readonly Split[]) {
+  const changes: Dec[] = [];
+  return (day: string): Dec => {
+    if (holding.deletedOn && holding.deletedOn < day) {
+      return ZERO;
     }
-  }
-  return total ?? ZERO;
+    let total: Dec | undefined;
+    holding.positions.forEach(({ date, change, typedOn }, index) => {
+      if (!total || date < day) {
+        const typed = (changes[index] ??= new Dec(change));
+        const part = quantityIn(typed, typedOn, day, splits);
+        total = total ? total.plus(part) : part;
+      }
+    });
+    return total ?? ZERO;
+  };
 }

@@ -20,7 +20,7 @@ export const priceAfter = (
   splits: readonly Split[],
 ): string => storable(priceIn(new Dec(price), day, LATEST, splits)).toFixed();
 
-export const firstTypedOn = (holding: Holding): string =>
+const firstTypedOn = (holding: Holding): string =>
   holding.positions.reduce(
     (day, { typedOn }) => earlierOf(day, typedOn),
     LATEST,

@@ -1,4 +1,4 @@
-import { openedOn, quantityAtOpen } from '../holdings/positions';
+import { openedOn, quantitiesAtOpen } from '../holdings/positions';
 import { Dec } from '../money/decimal';
 import type { Holding } from '../schemas/holding';
 import type { DividendEvent, Split } from '../schemas/market';
@@ -29,16 +29,12 @@ export const afterWithholding = (holding: Holding, amount: Dec): Dec =>
     ? amount
     : amount.times(new Dec(100).minus(holding.withholdingPercent)).div(100);
 
-/** What an event pays a holding, unrounded. */
-export const earnedBy = (
-  holding: Holding,
-  event: DividendEvent,
-  splits: readonly Split[],
-): Dec =>
-  afterWithholding(
-    holding,
-    quantityAtOpen(holding, event.exDate, splits).times(event.amount),
-  );
+/** Gives what an event pays a holding, unrounded. */
+export function earningsOf(holding: Holding, splits: readonly Split[]) {
+  const quantityAt = quantitiesAtOpen(holding, splits);
+  return ({ exDate, amount }: DividendEvent): Dec =>
+    afterWithholding(holding, quantityAt(exDate).times(amount));
+}
 
 /** An edit may change the currency, but the id still tells the event. */
 const isPaymentOf = (payment: Payment, event: DividendEvent) =>

@@ -5,7 +5,7 @@ import type { Portfolio } from '../portfolio';
 import type { Holding } from '../schemas/holding';
 import type { Instrument } from '../schemas/market';
 import type { Payment, PaymentKind } from '../schemas/payment';
-import { earnedBy, isBookable, matchDividends } from './dividends';
+import { earningsOf, isBookable, matchDividends } from './dividends';
 import { yearlyInterest } from './schedules';
 import {
   dividendsByHolding,
@@ -74,15 +74,19 @@ function dividendLines(
     addDividend(lines, holding, currency, new Dec(amount));
   const events = instrument?.dividends ?? [];
   const { feed, loose } = matchDividends(holding, events, payments);
-  const splits = knownSplits(holding, instrument);
+  const earnedBy = earningsOf(holding, knownSplits(holding, instrument));
   for (const { event, standIns } of inWindow(feed, window)) {
     if (standIns) {
       standIns.forEach(addPaid);
     } else if (event) {
       const { currency, exDate } = event;
-      const earned = earnedBy(holding, event, splits);
+      const earned = earnedBy(event);
       if (isBookable(holding, exDate)) {
-        const booked = earned.toDecimalPlaces(placesOf(currency));
+        const places = placesOf(currency);
+        const booked =
+          earned.decimalPlaces() > places
+            ? earned.toDecimalPlaces(places)
+            : earned;
         addDividend(lines, holding, currency, booked);
       } else {
         addDividend(lines, holding, currency, earned, true);

@@ -6,7 +6,7 @@ import type { Holding } from '../schemas/holding';
 import type { Instrument } from '../schemas/market';
 import type { Payment, Series } from '../schemas/payment';
 import { causeOf, idOfCause, type Booking } from './causes';
-import { earnedBy, isBookable, matchDividends } from './dividends';
+import { earningsOf, isBookable, matchDividends } from './dividends';
 import { interestOf, occurrencesOf } from './schedules';
 
 /** One instant, as the user's date and as the stamp of what is stored. */
@@ -68,7 +68,7 @@ function dividendsDue(
   payments: readonly Payment[],
   today: string,
 ): Booking[] {
-  const splits = knownSplits(holding, instrument);
+  const earnedBy = earningsOf(holding, knownSplits(holding, instrument));
   const events = instrument?.dividends ?? [];
   return matchDividends(holding, events, payments).feed.flatMap(
     ({ event, paidOn, standIns }): Booking[] => {
@@ -79,7 +79,7 @@ function dividendsDue(
         return [];
       }
       const { currency, exDate } = event;
-      const amount = roundMoney(earnedBy(holding, event, splits), currency);
+      const amount = roundMoney(earnedBy(event), currency);
       const booking: Booking = {
         holdingId: holding.id,
         seriesId: null,

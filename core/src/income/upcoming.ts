@@ -11,7 +11,7 @@ import { addMonths, compareDates } from '../time/calendar';
 import type { Booking } from './causes';
 import {
   afterWithholding,
-  earnedBy,
+  earningsOf,
   isBookable,
   matchDividends,
 } from './dividends';
@@ -100,7 +100,7 @@ function nextDividends(
     if (paidOn > today) {
       const certain = event.payDate && isBookable(holding, event.exDate);
       const status = certain ? 'announced' : 'estimated';
-      const amountOf = () => earnedBy(holding, event, splits);
+      const amountOf = () => earningsOf(holding, splits)(event);
       return standIns ? [] : [expected(status, paidOn, amountOf)];
     }
     if (holding.deletedAt || counterparts.has(dividend)) {

@@ -91,17 +91,17 @@ export function holdingGapsIn(numbers: Numbers) {
 /** The numbers that each foreign currency is converted for. */
 function usesOfRates({ holdings, income, portfolio, currency: base }: Numbers) {
   const uses = new Map<Currency, Set<NumberName>>();
-  const use = (currency: Currency | null | undefined, names: NumberName[]) => {
+  const note = (currency: Currency | null | undefined, names: NumberName[]) => {
     if (currency && currency !== base) {
       const known = uses.get(currency) ?? new Set();
       names.forEach(name => known.add(name));
       uses.set(currency, known);
     }
   };
-  holdings.forEach(({ price }) => use(price?.currency, ['netWorth']));
-  income.forEach(line => use(line.currency, INCOME));
+  holdings.forEach(({ price }) => note(price?.currency, ['netWorth']));
+  income.forEach(line => note(line.currency, INCOME));
   const { monthlySpending, spendingCurrency } = portfolio.settings;
-  use(Number(monthlySpending) > 0 ? spendingCurrency : null, ['coverage']);
+  note(Number(monthlySpending) > 0 ? spendingCurrency : null, ['coverage']);
   return uses;
 }
 

@@ -86,7 +86,9 @@ function take(account, { days, act, size }) {
   } else if (symbol) {
     const splits = [
       ...instrument.splits,
-      ...(act === 'split' ? [split(today, '3', '2')] : []),
+      ...(act === 'split' && instrument.splits.length === 0
+        ? [split(today, '3', '2')]
+        : []),
     ];
     account.price(String(size), price.currency, { symbol, splits });
   }
