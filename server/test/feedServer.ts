@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { loadFeeds } from '../src/feeds/feeds';
 import { startFeedStandIn } from './feedStandIn';
+import { stock } from './holdings';
 import { startTestServer } from './testServer';
 
 const MINUTE_MS = 60_000;
@@ -24,15 +25,7 @@ export function useFeedServer() {
     /** A new user with 10 shares of `symbol`, once its first fetch is over. */
     async holder(symbol: string, fields: object = {}) {
       const user = await world.server.newUser();
-      const holding = await user.addHolding({
-        type: 'stock',
-        market: 'US',
-        symbol,
-        name: symbol,
-        quantity: '10',
-        currency: 'EUR',
-        ...fields,
-      });
+      const holding = await user.addHolding(stock(symbol, '10', fields));
       await world.server.idle();
       const instrument = async () => (await user.get('/market')).instruments[0];
       return { ...user, holding, instrument };

@@ -116,9 +116,9 @@ export async function readReply(
   if (reply.status === 404) {
     throw new FeedFailure('status', 'The source answered with status 404.');
   }
-  const error = await run('error');
+  const error = [await run('error')].flat().find(Boolean);
   if (error) {
-    const words = error === true ? '' : `: ${JSON.stringify(error)}`;
+    const words = typeof error === 'string' ? `: "${error}"` : '.';
     throw new FeedFailure('refused', `The reply is an error${words}`);
   }
   if ((await run('valid')) !== true) {

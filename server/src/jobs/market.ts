@@ -14,23 +14,24 @@ const PRICES: Policy = {
   urgent: false,
 };
 
-export const marketJobs: Job[] = [
-  {
-    name: 'prices',
-    everyMinutes: EVERY_MINUTES,
-    async run(context) {
-      await Promise.all([
-        refreshRates(context, PRICES),
-        refreshAll(context, PRICES),
-      ]);
-      const anHourAgo = context.clock().getTime() - PRICE_MAX_AGE_MS;
-      await forgetUnheld(context, new Date(anHourAgo));
-    },
+export const pricesJob: Job = {
+  name: 'prices',
+  everyMinutes: EVERY_MINUTES,
+  async run(context) {
+    await Promise.all([
+      refreshRates(context, PRICES),
+      refreshAll(context, PRICES),
+    ]);
+    const anHourAgo = context.clock().getTime() - PRICE_MAX_AGE_MS;
+    await forgetUnheld(context, new Date(anHourAgo));
   },
-  {
-    // Each instrument is asked once a day; later runs retry what failed.
-    name: 'dividends-and-splits',
-    everyMinutes: 30,
-    run: context => refreshAll(context, { ...PRICES, dailyEvents: true }),
-  },
-];
+};
+
+/** Each instrument is asked once a day; the later runs retry what failed. */
+const eventsJob: Job = {
+  name: 'dividends-and-splits',
+  everyMinutes: 30,
+  run: context => refreshAll(context, { ...PRICES, dailyEvents: true }),
+};
+
+export const marketJobs: Job[] = [pricesJob, eventsJob];
