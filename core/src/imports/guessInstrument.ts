@@ -15,7 +15,7 @@ export interface Clues {
   exchange?: string;
 }
 
-export interface GuessedInstrument {
+interface GuessedInstrument {
   type: SearchHit['type'];
   market: Market;
   symbol: string;

@@ -19,7 +19,7 @@ import { matchRows } from './matching';
 export type Choice = 'update' | 'add' | 'skip';
 
 /** Messages by field, such as `{quantity: 'is required'}`. */
-export type Problems = Partial<Record<keyof HoldingFields, string>>;
+type Problems = Partial<Record<keyof HoldingFields, string>>;
 
 export interface PlannedRow {
   row: ReviewRow;

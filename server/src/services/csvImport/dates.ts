@@ -3,7 +3,7 @@ import type { CsvOptions } from '@pit/core/schemas/csvImport';
 import * as field from '@pit/core/schemas/fields';
 import { addDays } from '@pit/core/time/calendar';
 
-export type DateOrder = CsvOptions['dateOrder'];
+type DateOrder = CsvOptions['dateOrder'];
 
 const YEAR_FIRST =
   /^(\d{4})(?:[-/.年](\d\d?)[-/.月](\d\d?)|(\d\d)(\d\d))(?!\d)/;

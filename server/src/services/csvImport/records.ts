@@ -17,6 +17,9 @@ const MAX_COLUMNS = 500;
 /** Nothing that is imported is nearly as long. */
 const MAX_CELL_CHARACTERS = 1000;
 
+/** Detection would hold up the server for seconds on a whole large file. */
+const SAMPLE_BYTES = 2 ** 20;
+
 const SAVE_AS_CSV = 'Save it as CSV and upload that file.';
 
 function refuseSpreadsheet(bytes: Buffer): void {
@@ -47,7 +50,8 @@ function unguarded(cell: string): string {
 
 export function readRecordsOf(bytes: Buffer, options: CsvOptions) {
   refuseSpreadsheet(bytes);
-  const encoding = options.encoding ?? chardet.detect(bytes) ?? '';
+  const encoding =
+    options.encoding ?? chardet.detect(bytes.subarray(0, SAMPLE_BYTES)) ?? '';
   if (!iconv.encodingExists(encoding)) {
     throw new Refusal(
       'unreadable',
