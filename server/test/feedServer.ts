@@ -10,7 +10,7 @@ const MINUTE_MS = 60_000;
  * One server on the feed stand-in for a test file. Each test starts with no
  * user and no market data, at 10:00 UTC on 2 March 2026.
  */
-export function useFeedServer() {
+export function feedServerForFile() {
   let now = 0;
   const world = {
     feed: {} as Awaited<ReturnType<typeof startFeedStandIn>>,

@@ -1,4 +1,4 @@
-export type FailureReason =
+type FailureReason =
   | 'timeout'
   | 'unreachable'
   | 'rate_limited'

@@ -8,6 +8,7 @@ import { cash, stock } from '../../test/holdings';
 import { startTestServer } from '../../test/testServer';
 import { feedsCheckCommand } from '../commands/feedsCheck';
 import { SetupError } from '../config/config';
+import { recordFeedSetup } from '../services/market/setup';
 import { loadFeeds } from './feeds';
 
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'pit-test-'));
@@ -25,7 +26,7 @@ const standIn = http.createServer((request, response) => {
   const [, name, rest] = /^\/(\w+)\/?(.*)/.exec(request.url);
   const body = bodies[name];
   const reply = typeof body === 'function' ? body(rest, response) : body;
-  if (reply !== undefined) {
+  if (!response.headersSent) {
     response.end(typeof reply === 'string' ? reply : JSON.stringify(reply));
   }
 });
@@ -99,6 +100,17 @@ test('with no setting there is no source, and the bundled rates serve', async ()
   );
 });
 
+test('phones learn of a change of sources, once', async () => {
+  const user = await server.newUser();
+  const before = await user.get('/sync');
+  await serve({}, listAt('list', { markets: ['HK'] }));
+  await recordFeedSetup(server.context);
+  const { cursor, market } = await user.get(`/sync?cursor=${before.cursor}`);
+  expect(market.quotedMarkets).toEqual(['HK']);
+  await recordFeedSetup(server.context);
+  expect((await user.get(`/sync?cursor=${cursor}`)).cursor).toBe(cursor);
+});
+
 test('a later source is asked for what the earlier lacks, in its own spelling', async () => {
   await serve(
     { first: quoteList('0001.HK', 1), second: rest => quoteList(rest, 2) },
@@ -116,12 +128,11 @@ test('a later source is asked for what the earlier lacks, in its own spelling', 
 });
 
 test.each([
-  ['SLOW', (_rest, response) => void response.write('{')],
+  ['SLOW', (_rest, response) => response.write('{')],
   ['HUGE', rest => JSON.stringify(quoteList(rest)).padEnd(6e6)],
   [
     'MOVED',
-    (_rest, response) =>
-      void response.writeHead(302, { Location: '/none/x' }).end(),
+    (_rest, response) => response.writeHead(302, { Location: '/none/x' }).end(),
   ],
 ])(
   'a %s reply is an outage, even if the next source has no such symbol',
@@ -138,7 +149,7 @@ test.each([
 
 test('a symbol that spoils its batch costs the others nothing', async () => {
   const picky = (rest, response) =>
-    rest.includes('ODD') ? void response.writeHead(400).end() : quoteList(rest);
+    rest.includes('ODD') ? response.writeHead(400).end() : quoteList(rest);
   await serve({ picky }, listAt('picky'));
   const market = await marketOf(
     ...['B1', 'B2', 'ODD'].map(each => stock(each, '1')),
@@ -148,7 +159,7 @@ test('a symbol that spoils its batch costs the others nothing', async () => {
 
 test('a spaced source gets one request at a time, and rests when it is down', async () => {
   await serve(
-    { down: (_rest, response) => void response.writeHead(503).end() },
+    { down: (_rest, response) => response.writeHead(503).end() },
     listAt('down', { batchSize: 1, spacingMs: 20 }),
   );
   await marketOf(...[...'123456'].map(each => stock(`D${each}`, '1')));

@@ -1,10 +1,10 @@
 import { marketReplySchema } from '@pit/core/schemas/market';
 import { expect, test, vi } from 'vitest';
-import { useFeedServer } from '../../test/feedServer';
+import { feedServerForFile } from '../../test/feedServer';
 import { POSTGRES_URL } from '../../test/testDatabase';
 import { startTestServer } from '../../test/testServer';
 
-const world = useFeedServer();
+const world = feedServerForFile();
 
 const lookup = async (market, symbol) =>
   (await world.server.newUser()).get(

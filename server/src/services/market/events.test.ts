@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { useFeedServer } from '../../../test/feedServer';
+import { feedServerForFile } from '../../../test/feedServer';
 
-const world = useFeedServer();
+const world = feedServerForFile();
 
 const dividend = (exDate, amount, payDate = exDate, currency = 'EUR') => ({
   exDate,

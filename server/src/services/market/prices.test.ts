@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
-import { useFeedServer } from '../../../test/feedServer';
+import { feedServerForFile } from '../../../test/feedServer';
 
-const world = useFeedServer();
+const world = feedServerForFile();
 
 const worthOf = async user => (await user.get('/summary')).netWorth;
 

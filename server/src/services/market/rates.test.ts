@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { useFeedServer } from '../../../test/feedServer';
+import { feedServerForFile } from '../../../test/feedServer';
 import { readRatesOn } from './read';
 
-const world = useFeedServer();
+const world = feedServerForFile();
 
 const ratesOf = async user => (await user.get('/market')).rates;
 

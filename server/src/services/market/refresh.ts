@@ -12,6 +12,9 @@ export const WAIT_MS = 3000;
 const POLL_MS = 100;
 const PAGE = 500;
 
+/** Events take a request each, and a claimed page holds up its prices. */
+const EVENTS_PAGE = 100;
+
 export const ON_REQUEST: Policy = {
   maxAgeMs: PRICE_MAX_AGE_MS,
   dailyEvents: true,
@@ -80,11 +83,12 @@ export async function refreshAll(
   if (quotedMarkets.length + eventMarkets.length === 0) {
     return;
   }
+  const size = policy.dailyEvents ? EVENTS_PAGE : PAGE;
   let last: Want | undefined;
   do {
-    const page = await wantsAfter(context, last, PAGE);
+    const page = await wantsAfter(context, last, size);
     await refreshInstruments(context, onlyDue(context, page, policy), policy);
-    last = page[PAGE - 1];
+    last = page[size - 1];
     await setImmediate();
   } while (last && !context.stopping.aborted);
 }

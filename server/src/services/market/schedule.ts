@@ -4,7 +4,7 @@ import { backoffMs } from '../../feeds/failure';
 import type { Context } from '../context';
 
 /** The longest that a dividend is taken to be paid after its ex-date. */
-export const PAY_LAG_DAYS = 180;
+const PAY_LAG_DAYS = 180;
 
 /** A dividend stays in the income window this long for a late counterpart. */
 const DRIFT_DAYS = 16;

@@ -4,7 +4,7 @@ import { dueOf, type Policy, type Schedule, type Want } from './schedule';
 
 export type Listed = Pick<Holding, 'market' | 'symbol'>;
 
-export type ScheduledWant = Want & { schedule: Schedule };
+type ScheduledWant = Want & { schedule: Schedule };
 
 /** Matches the instruments that `listedValues` gives as `$1` and `$2`. */
 export const IS_LISTED =
