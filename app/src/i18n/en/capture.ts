@@ -1,1 +1,99 @@
-export const capture = {} as const;
+export const capture = {
+  upgrade: 'Get Pro',
+  offline:
+    'You are offline, and this needs the server. You can still add holdings by hand.',
+  failed: 'That did not work. Try again.',
+  device: {
+    imageDenied: 'The app is not allowed to use the camera or your photos.',
+    imageUnreadable:
+      'That file could not be opened as an image. Choose a JPEG or PNG.',
+    noCamera: 'No camera is available. Choose a screenshot instead.',
+    microphoneDenied:
+      'The app is not allowed to use the microphone. Allow it, or type the sentence.',
+    blockedInBrowser:
+      'The microphone is blocked. Allow it in your browser’s settings for this site, or type the sentence.',
+    noMicrophone: 'No microphone is available. Type the sentence instead.',
+    settings: 'Open settings',
+  },
+  screenshot: {
+    title: 'Screenshot import',
+    heading: 'Add from a screenshot',
+    proTitle: 'Screenshot import is in Pro',
+    intro:
+      'Use a broker or bank screen that lists your holdings with their quantities. You check every row before it is saved.',
+    choose: 'Choose a screenshot',
+    photograph: 'Take a photo',
+    preview: 'The image that you chose',
+    reading: 'Reading your screenshot…',
+    nothing: 'No holdings found; try a clearer screenshot.',
+    remaining: '{{remaining}} of {{limit}} left this month',
+    usedUp: 'This month’s screenshots are used up. They renew on the 1st.',
+    byAi: 'The image goes to this server’s AI service to be read. This server keeps no copy.',
+    byOcr:
+      'This server reads plain lists and tables by itself, and keeps no copy of the image.',
+  },
+  voice: {
+    title: 'Voice entry',
+    hold: 'Hold to record',
+    listening: 'Listening…',
+    elapsed: '{{seconds}} of {{limit}} s. Let go when you have finished.',
+    tooShort: 'Keep holding the button while you speak.',
+    sent: 'The recording goes to this server’s speech service.',
+    type: 'What do you hold?',
+    orType: 'Or type it',
+    dictate: 'Type it, or dictate with the microphone on your keyboard.',
+    read: 'Continue',
+    reading: 'Reading your sentence…',
+    nothing: 'No holding found. Say how many and of what, as the examples do.',
+    byAi: 'The sentence goes to this server’s AI service. Nothing is saved until you confirm.',
+    byRules:
+      'This server reads simple English sentences. Nothing is saved until you confirm.',
+    examples: {
+      title: 'For example',
+      shares: '“Twelve shares of Apple”',
+      coin: '“Half a bitcoin”',
+      cash: '“5,000 euros in cash”',
+      deposit: '“A 12,000 euro deposit at 3 percent”',
+    },
+  },
+  review: {
+    title: 'Review',
+    found_one: '1 holding found. Check it before you save.',
+    found_other:
+      '{{count}} holdings found. Check them, and untick any that you do not want.',
+    include: 'Save {{name}}',
+    edit: 'Edit {{name}}',
+    close: 'Finish editing {{name}}',
+    each: '{{price}} each',
+    check: 'May be wrong: {{fields}}',
+    fillIn: 'Fill in or correct: {{fields}}',
+    unpriced: 'Needs a price to count in your totals. Add it now or later.',
+    held: 'You already hold {{size}}',
+    unchanged: 'Nothing has changed.',
+    choices: { update: 'Update', add: 'Add separately', skip: 'Skip' },
+    fields: {
+      type: 'type',
+      market: 'market',
+      symbol: 'symbol',
+      name: 'name',
+      quantity: 'quantity',
+      currency: 'currency',
+      manualValue: 'amount',
+      price: 'price',
+      cost: 'cost',
+      rate: 'rate',
+      maturity: 'maturity',
+    },
+    overLimit_one:
+      'That is 1 more than the free plan has room for. Untick one, or get Pro.',
+    overLimit_other:
+      'That is {{count}} more than the free plan has room for. Untick some, or get Pro.',
+    incomplete: 'Complete the marked rows, or untick them.',
+    confirm_one: 'Save 1 holding',
+    confirm_other: 'Save {{count}} holdings',
+    saving: 'Saving',
+    nothingToSave: 'Nothing to save',
+    saved_one: '1 holding saved',
+    saved_other: '{{count}} holdings saved',
+  },
+} as const;

@@ -41,7 +41,7 @@ export async function checkRecording(upload: Buffer): Promise<File> {
       `That recording is longer than ${LIMITS.audioSeconds} seconds.`,
     );
   }
-  return new File([upload], `recording.${extension}`, {
+  return new File([new Uint8Array(upload)], `recording.${extension}`, {
     type: `audio/${{ m4a: 'mp4', mp3: 'mpeg' }[extension] ?? extension}`,
   });
 }

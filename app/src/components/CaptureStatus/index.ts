@@ -1,0 +1,1 @@
+export { CaptureStatus } from './CaptureStatus';

@@ -1,0 +1,1 @@
+export { SlowCall } from './SlowCall';

@@ -1,0 +1,1 @@
+export { VoiceEntry } from './VoiceEntry';

@@ -1,0 +1,78 @@
+import { LIMITS } from '@pit/core/limits';
+import { useEffect, useRef, useState } from 'react';
+import { clock } from '../../services/clock';
+import type { Media } from '../../services/media';
+import { requireMicrophone } from '../../services/permissions';
+import { startRecording } from '../../services/recorder';
+
+/** Anything shorter is a tap, and holds no sentence. */
+const SHORTEST_MS = 600;
+const TICK_MS = 200;
+
+export interface RecordingHandlers {
+  /** The recording is removed once this has finished. */
+  onRecorded(audio: Media): Promise<unknown>;
+  onFailure(error: unknown): void;
+}
+
+/** Records from `press` until `release`, or until the time limit. */
+export function useHoldToRecord({ onRecorded, onFailure }: RecordingHandlers) {
+  const [seconds, setSeconds] = useState<number | null>(null);
+  const [tooShort, setTooShort] = useState(false);
+  /** Ends the hold in progress, and says whether to keep its recording. */
+  const end = useRef<((keep: boolean) => void) | null>(null);
+
+  useEffect(() => () => end.current?.(false), []);
+
+  async function record(ended: Promise<boolean>): Promise<Media | null> {
+    let held = true;
+    void ended.then(() => (held = false));
+    await requireMicrophone();
+    // The system's question takes the finger off the button.
+    if (!held) {
+      return null;
+    }
+    const recording = await startRecording();
+    const start = clock().getTime();
+    const elapsed = () => clock().getTime() - start;
+    setSeconds(0);
+    const ticker = setInterval(() => {
+      setSeconds(Math.floor(elapsed() / 1000));
+      if (elapsed() >= LIMITS.audioSeconds * 1000) {
+        end.current?.(true);
+      }
+    }, TICK_MS);
+    const wanted = (await ended) && elapsed() >= SHORTEST_MS;
+    clearInterval(ticker);
+    setSeconds(null);
+    if (wanted) {
+      return recording.stop();
+    }
+    // Android fails to stop a recording that has no sound yet.
+    await recording.stop().then(
+      audio => audio.release(),
+      () => {},
+    );
+    return null;
+  }
+
+  async function press() {
+    if (end.current) {
+      return;
+    }
+    setTooShort(false);
+    let audio: Media | null = null;
+    try {
+      audio = await record(new Promise(resolve => (end.current = resolve)));
+      setTooShort(!audio);
+    } catch (error) {
+      onFailure(error);
+    }
+    end.current = null;
+    if (audio) {
+      await onRecorded(audio).finally(audio.release);
+    }
+  }
+
+  return { seconds, tooShort, press, release: () => end.current?.(true) };
+}
