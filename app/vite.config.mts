@@ -2,6 +2,7 @@ import path from 'node:path';
 import { defineConfig } from 'vite';
 import { webFonts } from './web/build/fonts.mts';
 import { pageStyle } from './web/build/pageStyle.mts';
+import { reactNativeWeb } from './web/build/reactNativeWeb.mts';
 import { worklets } from './web/build/worklets.mts';
 
 const here = import.meta.dirname;
@@ -10,10 +11,14 @@ const extensions = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 export default defineConfig({
   root: path.join(here, 'web'),
   publicDir: false,
-  plugins: [worklets(), pageStyle(), webFonts(path.join(here, 'src'))],
+  plugins: [
+    reactNativeWeb(),
+    worklets(),
+    pageStyle(),
+    webFonts(path.join(here, 'src')),
+  ],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: [
       ...extensions.map(end => `.web${end}`),
       ...extensions,
@@ -31,10 +36,6 @@ export default defineConfig({
       moduleTypes: { '.js': 'jsx' },
       // Their 'use client' lines mean nothing without server components.
       checks: { moduleLevelDirective: false },
-      output: {
-        // All that the first frame needs comes in one request.
-        codeSplitting: { groups: [{ name: 'first', tags: ['$initial'] }] },
-      },
     },
   },
 });

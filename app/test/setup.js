@@ -34,3 +34,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(60),
   };
 });
+
+// Its first-paint hook sets state on a later frame, outside any `act`.
+jest.mock(
+  '@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks',
+  () => ({
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks',
+    ),
+    useUnmountAwareAnimationFrame: () => ({ requestAnimationFrame: () => {} }),
+  }),
+);

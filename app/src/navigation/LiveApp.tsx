@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { newHomePlace } from '../components/Home';
 import { Overlays } from '../components/Overlays';
+import { SampleText } from '../components/SampleMark';
 import '../i18n/namespaces';
 import { openAppStore } from '../store/appStore';
 import { useAppSelector } from '../store/hooks';
 import { selectLoaded, selectSettings } from '../store/selectors/portfolio';
-import { selectSessionStatus } from '../store/selectors/session';
+import { selectSample, selectSessionStatus } from '../store/selectors/session';
 import { StoreProvider } from '../store/StoreProvider';
 import { GestureRoot } from './GestureRoot';
 import type { Handover } from './handover';
@@ -14,6 +16,8 @@ import { onboardingScreen, signInScreen } from './screens';
 import { styles } from './styles';
 
 function CurrentFlow({ handover: first }: { handover: Handover }) {
+  const { t } = useTranslation();
+  const sample = useAppSelector(selectSample);
   const status = useAppSelector(selectSessionStatus);
   const needsOnboarding = useAppSelector(
     state => selectLoaded(state) && !selectSettings(state).baseCurrency,
@@ -33,7 +37,9 @@ function CurrentFlow({ handover: first }: { handover: Handover }) {
     return <onboardingScreen.Screen />;
   }
   return status === 'signedIn' || handover.frame ? (
-    <MainStack handover={handover} />
+    <SampleText value={sample ? t('sampleData') : null}>
+      <MainStack handover={handover} />
+    </SampleText>
   ) : null;
 }
 

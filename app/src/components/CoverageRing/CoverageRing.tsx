@@ -3,7 +3,7 @@ import { Label } from '../Label';
 import { RingDrawing } from './RingDrawing';
 import { styles } from './styles';
 
-const SIZE = 76;
+const SIZE = 72;
 const STROKE = 7;
 
 export function CoverageRing({

@@ -12,6 +12,8 @@ import { Label } from '../Label';
 import { StackedBar } from '../StackedBar';
 import { styles } from './styles';
 
+const CHARACTER_WIDTH = 6.2;
+
 interface Props {
   words: HomeWords;
   onOpen(destination: Destination): void;
@@ -19,9 +21,11 @@ interface Props {
 
 export function IncomeAndCoverage({ words, onOpen }: Props) {
   const { labels, spending } = words;
+  const { fontScale } = useWindowDimensions();
+  const note = spending ?? labels.enterSpending;
+  const longestWord = Math.max(...note.split(' ').map(word => word.length));
   // Large text and very long amounts get a card's full width.
-  const stacked =
-    useWindowDimensions().fontScale > 1.3 || words.income.length > 14;
+  const stacked = fontScale > 1.3 || words.income.length > 14;
   const card = (title: string, to: Destination, content: ReactNode) => (
     <Card
       onPress={() => onOpen(to)}
@@ -69,8 +73,13 @@ export function IncomeAndCoverage({ words, onOpen }: Props) {
             variant="caption"
             weight={spending ? 'regular' : 'semiBold'}
             tone={spending ? 'secondary' : 'ink'}
-            style={[styles.spending, !spending && styles.prompt]}>
-            {spending ?? labels.enterSpending}
+            style={[
+              styles.spending,
+              // Drops below the ring rather than break an amount in two.
+              { flexBasis: longestWord * CHARACTER_WIDTH * fontScale },
+              !spending && styles.prompt,
+            ]}>
+            {note}
           </Label>
         </View>,
       )}

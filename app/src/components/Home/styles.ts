@@ -37,10 +37,10 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: space.sm,
+    columnGap: 6,
     rowGap: space.xs,
   },
-  spending: { flexGrow: 1, flexShrink: 1, flexBasis: 52, fontSize: 11 },
+  spending: { flexGrow: 1, flexShrink: 1 },
   prompt: { textDecorationLine: 'underline' },
   allocation: { gap: space.md },
   legend: {

@@ -7,6 +7,7 @@ import { space } from '../../styles/theme';
 import { Gradient } from '../Gradient';
 import { IconButton } from '../IconButton';
 import { Label } from '../Label';
+import { SampleMark } from '../SampleMark';
 import { styles } from './styles';
 
 interface Props {
@@ -52,14 +53,17 @@ export function Page({
           label={t('back')}
           onPress={onBack ?? (() => navigation.goBack())}
         />
-        <Label
-          role="heading"
-          weight="semiBold"
-          align="center"
-          numberOfLines={2}
-          style={styles.title}>
-          {title}
-        </Label>
+        <View style={styles.titles}>
+          <Label
+            role="heading"
+            weight="semiBold"
+            align="center"
+            numberOfLines={2}
+            style={styles.title}>
+            {title}
+          </Label>
+          <SampleMark />
+        </View>
         <View style={styles.action}>{action}</View>
       </View>
       {scroll ? (

@@ -19,7 +19,8 @@ export const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.sm,
   },
-  title: { flex: 1, fontSize: 18, lineHeight: 24 },
+  titles: { flex: 1, alignItems: 'center' },
+  title: { fontSize: 18, lineHeight: 24 },
   action: { minWidth: TOUCH_TARGET, alignItems: 'flex-end' },
   content: {
     flexGrow: 1,

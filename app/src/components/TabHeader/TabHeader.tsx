@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../styles/theme';
 import { Gradient } from '../Gradient';
 import { Label } from '../Label';
+import { SampleMark } from '../SampleMark';
 import { styles } from './styles';
 
 interface Props {
@@ -30,7 +31,9 @@ export function TabHeader({ title, eyebrow, action, children }: Props) {
             <Label variant="caption" weight="medium" tone="secondaryOnGradient">
               {eyebrow}
             </Label>
-          ) : null}
+          ) : (
+            <SampleMark />
+          )}
           <Label role="heading" variant="title">
             {title}
           </Label>

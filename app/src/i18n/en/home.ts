@@ -28,7 +28,7 @@ export const home = {
   ratesFrom: 'Rates from {{date}}',
   aMonth: 'a month',
   aMonthEstimated: 'a month, with estimates',
-  ofSpending: 'of {{amount}} monthly spending',
+  ofSpending: 'of {{amount}} a month',
   spendingUnconverted: 'spending has no rate',
   range: { '3M': '3M', '1Y': '1Y', All: 'All' },
   now: 'Now',

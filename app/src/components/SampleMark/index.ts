@@ -1,0 +1,1 @@
+export { SampleMark, SampleText } from './SampleMark';
