@@ -6,7 +6,7 @@ import { httpTransport } from '../../app/src/services/backend/transport';
 import { revisionOf } from '../../app/src/store/queue/targets';
 import { selectHomeWords } from '../../app/src/store/selectors/numbers';
 import { selectPortfolio } from '../../app/src/store/selectors/portfolio';
-import { stock } from '../../server/test/holdings';
+import { cash, rent, stock } from '../../server/test/holdings';
 import { startTestServer } from '../../server/test/testServer';
 import { heldNetwork, randomOf } from './network';
 import { simulatedPhone } from './phone';
@@ -14,7 +14,7 @@ import { witness } from './witness';
 
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 200);
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
-const STEPS = 50;
+const STEPS = 60;
 const NOW = '2026-03-15T12:00:00Z';
 
 let server: Awaited<ReturnType<typeof startTestServer>>;
@@ -36,15 +36,23 @@ const recordsOf = ({ settings, holdings, payments, series }: Ledger) => ({
 async function setUp(seed: number) {
   const user = await server.newUser();
   const again = await server.newUser({ email: user.email, settings: null });
-  if (seed % 4 === 0) {
-    // One place short of the free limit, for which the phones then race.
-    const writes = Array.from({ length: 14 }, (_, index) => ({
-      op: 'putHolding',
-      id: randomUUID(),
-      input: stock(`HELD${index}`, '1'),
-    }));
-    await user.ok('POST', '/writes/batch', { writes });
-  }
+  // Now and then one place short of the free limit, for the phones to race for.
+  const stocks = Array.from({ length: seed % 3 === 0 ? 14 : 0 }, (_, index) =>
+    stock(`HELD${index}`, '1'),
+  );
+  const name = 'write 0';
+  await user.ok('POST', '/writes/batch', {
+    writes: [
+      ...[...stocks, { ...cash('1'), name }].map(input => ({
+        op: 'putHolding',
+        input,
+      })),
+      {
+        op: 'putPayment',
+        input: rent('1', '2026-02-05', { name, recurring: seed % 2 === 0 }),
+      },
+    ].map(write => ({ ...write, id: randomUUID() })),
+  });
   const random = randomOf(seed);
   const door = witness(httpTransport(server.url));
   const network = heldNetwork(door.transport, random);

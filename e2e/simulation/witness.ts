@@ -13,7 +13,8 @@ export function markOf(write: Write): string | undefined {
 
 /** Stands at the server's door and notes which phone made which revision. */
 export function witness(server: Transport) {
-  const authors = new Map<string, string | undefined>();
+  /** Two phones that make the same deletion are both its authors. */
+  const authors = new Set<string>();
   const revisionByMutation = new Map<string | undefined, number>();
   const accepted = new Map<
     string,
@@ -28,9 +29,7 @@ export function witness(server: Transport) {
       revisionByMutation.get(mutationId) ?? revision,
     );
     revisionByMutation.set(mutationId, revision);
-    if (!authors.has(`${key}@${revision}`)) {
-      authors.set(`${key}@${revision}`, token);
-    }
+    authors.add(`${key}@${revision} ${token}`);
     if (mark) {
       const first = accepted.get(mark) ?? { mutationId, key, revision };
       expect(mutationId, `${mark} was saved twice`).toBe(first.mutationId);
@@ -54,8 +53,8 @@ export function witness(server: Transport) {
     /** Whether another phone made a revision after `from`, up to `to`. */
     othersWrote(key: string, token: string, from: number, to: number) {
       return Array.from({ length: to - from }, (_, step) =>
-        authors.get(`${key}@${from + step + 1}`),
-      ).some(author => author !== token);
+        authors.has(`${key}@${from + step + 1} ${token}`),
+      ).includes(false);
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Ledger } from '@pit/core/portfolio';
 import { blockedFor, isDelete, keyOf, type Entry } from './entry';
+import type { Revisions } from './revisions';
 import { isDeleted, newerOf, revisionOf, targetIn } from './targets';
 
 const released = (entry: Entry, base = entry.base): Entry => ({
@@ -29,35 +30,49 @@ function replaced(entries: Entry[], removed: Entry[], added: Entry[]) {
 export const withDiscarded = (entries: Entry[], key: string) =>
   replaced(entries, blockedFor(entries, key), []);
 
-/** A deleted holding comes back by an undo; a deleted Payment, as a new one. */
-function revived(group: Entry[], base: number, newId: () => string): Entry[] {
-  const [first] = group;
-  if (first?.write.op === 'putHolding') {
-    const undo: Entry = {
-      id: newId(),
-      write: { op: 'undoHolding', id: first.write.id },
-      base,
-      savedAt: first.savedAt,
-      status: 'waiting',
-    };
-    return [undo, ...group.map(entry => released(entry, base))];
-  }
+/** A put on a deleted holding needs an undo before it. */
+function withUndos(
+  group: Entry[],
+  startsDeleted: boolean,
+  newId: () => string,
+) {
+  let deleted = startsDeleted;
+  return group.flatMap((entry): Entry[] => {
+    const { write } = entry;
+    const needsUndo = deleted && write.op === 'putHolding';
+    deleted = isDelete(write);
+    return needsUndo
+      ? [
+          { ...entry, id: newId(), write: { op: 'undoHolding', id: write.id } },
+          entry,
+        ]
+      : [entry];
+  });
+}
+
+/** The writes that make the user's side so. A deleted Payment returns as a new one. */
+function insistedOn(group: Entry[], deleted: boolean, newId: () => string) {
   const last = group[group.length - 1];
-  if (last?.write.op === 'putPayment') {
-    const write = { ...last.write, id: newId() };
-    return [{ ...released(last, 0), id: newId(), write }];
+  if (last?.write.op === 'deletePayment') {
+    return [last];
   }
-  return last && isDelete(last.write)
-    ? []
-    : group.map(entry => released(entry, base));
+  if (last?.write.op !== 'putPayment') {
+    return withUndos(group, deleted, newId);
+  }
+  return deleted
+    ? [{ ...last, id: newId(), base: 0, write: { ...last.write, id: newId() } }]
+    : group.filter(({ write }) => !isDelete(write));
 }
 
 /** Tries a refused change again, or keeps the user's side of a conflict. */
 export function withResent(
   entries: Entry[],
   key: string,
-  synced: Ledger,
-  newId: () => string,
+  {
+    synced,
+    revisions,
+    newId,
+  }: { synced: Ledger; revisions: Revisions; newId: () => string },
 ): Entry[] {
   const group = blockedFor(entries, key);
   if (!group.some(entry => entry.status === 'conflict')) {
@@ -66,14 +81,20 @@ export function withResent(
     );
   }
   const theirs = theirsOf(synced, key, group);
-  const base = revisionOf(theirs);
-  return replaced(
-    entries,
-    group,
-    isDeleted(theirs)
-      ? revived(group, base, newId)
-      : group.map(entry => released(entry, base)),
+  // The user's choice is newer than any write that they made on top of theirs.
+  const later = entries
+    .filter(entry => keyOf(entry.write) === key && !group.includes(entry))
+    .filter(entry => entry.base >= revisionOf(theirs))
+    .pop();
+  const base = revisions.pastOwn(key, revisionOf(theirs));
+  const mine = insistedOn(
+    group.map(entry => released(entry, base)),
+    later ? isDelete(later.write) : isDeleted(theirs),
+    newId,
   );
+  return later
+    ? [...replaced(entries, group, []), ...mine]
+    : replaced(entries, group, mine);
 }
 
 export const isOverFreeLimit = (entry: Entry) =>

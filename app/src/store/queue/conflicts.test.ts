@@ -184,3 +184,14 @@ test('a setting changed elsewhere while its form was open is a conflict', async 
   );
   expect(notSavedOf(app)).toMatchObject([{ status: 'conflict' }]);
 });
+
+test('keeping mine comes after this phone’s own later edit, synced or not', async () => {
+  const app = await afterTheirs(putCash('200', id), putCash('300', id));
+  app.standIn.failNext('drop', 'GET /sync');
+  await save(app, putCash('400', id));
+  app.standIn.failNext('loseReply', 'POST /writes');
+  await save(app, putCash('500', id));
+  await choose(app, resendChange);
+  expect(app.account.portfolio().holdings[0].manualValue).toBe('300');
+  expect(notSavedOf(app)).toEqual([]);
+});

@@ -46,7 +46,7 @@ export const keyOf = (write: Write): string =>
 export const isDelete = ({ op }: Write) =>
   op === 'deleteHolding' || op === 'deletePayment';
 
-const isStuck = ({ status }: Entry) =>
+export const isStuck = ({ status }: Entry) =>
   status === 'refused' || status === 'conflict';
 
 /**

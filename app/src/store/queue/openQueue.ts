@@ -9,7 +9,7 @@ import {
 import { selectTier } from '../selectors/session';
 import type { Scope } from '../session/scope';
 import { queueStored } from '../slices/queue';
-import { withSaved } from './choices';
+import { withDiscarded, withResent, withSaved } from './choices';
 import { keyOf, type Entry } from './entry';
 import { prepare } from './prepare';
 import { trackRevisions } from './revisions';
@@ -19,7 +19,8 @@ import { refuseIfFull, storedQueue } from './storedQueue';
 export function openQueue(scope: Scope) {
   const { services, getState } = scope;
   const stored = storedQueue(services.storage, scope.userId);
-  const revisions = trackRevisions(() => selectSynced(getState()));
+  const synced = () => selectSynced(getState());
+  const revisions = trackRevisions(synced);
   const inTurn = oneAtATime();
   scope.subscribe(({ copy }) => copy && revisions.noteSettings(copy.settings));
 
@@ -31,6 +32,9 @@ export function openQueue(scope: Scope) {
 
   const commit = async (change: (entries: Entry[]) => Entry[]) =>
     mirror(await scope.storing('queue', () => stored.update(change)));
+
+  const update = (change: (entries: Entry[]) => Entry[]) =>
+    inTurn(() => commit(change));
 
   async function add(writes: readonly Write[]) {
     const state = getState();
@@ -61,10 +65,20 @@ export function openQueue(scope: Scope) {
 
   return {
     entries: () => getState().queue ?? [],
+    /** What is stored, which another tab may have changed. */
+    peek: () => inTurn(stored.read),
     load: () => inTurn(async () => mirror(await stored.read())),
     save: (writes: readonly Write[]) => inTurn(() => add(writes)),
-    update: (change: (entries: Entry[]) => Entry[]) =>
-      inTurn(() => commit(change)),
+    update,
+    discard: (key: string) => update(entries => withDiscarded(entries, key)),
+    resend: (key: string) =>
+      update(entries =>
+        withResent(entries, key, {
+          synced: synced(),
+          revisions,
+          newId: services.newId,
+        }),
+      ),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { Ledger, Portfolio } from '@pit/core/portfolio';
 import { Refusal } from '@pit/core/refusal';
-import { openDraft } from '@pit/core/writes/draft';
+import { idOf, upsert } from '../upsert';
+import { draftFor } from './draftFor';
 import { keyOf, unblocked, type Entry } from './entry';
 import { revisionOf, targetIn } from './targets';
 
@@ -23,7 +24,11 @@ export function overlay(synced: Portfolio, entries: readonly Entry[]): Ledger {
     return synced;
   }
   // The free limit was checked on saving, and the server has the last word.
-  const draft = openDraft(synced, { tier: 'pro' });
+  const draft = draftFor(
+    synced,
+    entries.map(({ write }) => write),
+    'pro',
+  );
   for (const { write, savedAt } of entries) {
     try {
       draft.apply(write, new Date(savedAt));
@@ -33,5 +38,11 @@ export function overlay(synced: Portfolio, entries: readonly Entry[]): Ledger {
       }
     }
   }
-  return draft.ledger();
+  const { settings, holdings, payments, series } = draft.changes();
+  return {
+    settings: settings ?? synced.settings,
+    holdings: upsert(synced.holdings, holdings, idOf),
+    payments: upsert(synced.payments, payments, idOf),
+    series: upsert(synced.series, series, idOf),
+  };
 }

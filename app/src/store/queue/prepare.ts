@@ -5,8 +5,8 @@ import { parseInput } from '@pit/core/schemas/parse';
 import type { Settings } from '@pit/core/schemas/settings';
 import { writeSchema, type Write } from '@pit/core/schemas/write';
 import { dayIn } from '@pit/core/time/calendar';
-import { openDraft } from '@pit/core/writes/draft';
-import { keyOf, unblocked, type Entry } from './entry';
+import { draftFor } from './draftFor';
+import { keyOf, type Entry } from './entry';
 import type { Revisions } from './revisions';
 import { factsOf } from './targets';
 
@@ -61,8 +61,8 @@ function repeats(entries: readonly Entry[], write: Write): boolean {
 /** Checks writes by the server's own rules, and makes their queue entries. */
 export function prepare(writes: readonly Write[], situation: Situation) {
   const { portfolio, revisions, tier, now, newId } = situation;
-  const draft = openDraft(portfolio, { tier });
-  const queued = unblocked(situation.entries);
+  const draft = draftFor(portfolio, writes, tier);
+
   const entries: Entry[] = [];
 
   for (const given of writes) {
@@ -72,7 +72,7 @@ export function prepare(writes: readonly Write[], situation: Situation) {
       writeSchema,
       JSON.parse(JSON.stringify(stamped(bare, portfolio.settings, now))),
     );
-    if (entries.length === 0 && repeats(queued, write)) {
+    if (entries.length === 0 && repeats(situation.entries, write)) {
       continue;
     }
     const { base, outdated } = revisions.baseFor(

@@ -1,18 +1,11 @@
-import { Refusal } from '@pit/core/refusal';
 import { sendWrite } from '../../services/backend/calls';
+import { isVerdict } from '../../services/backend/errors';
 import { selectSynced } from '../selectors/portfolio';
 import type { Scope } from '../session/scope';
 import { keyOf, nextToSend, type Entry } from './entry';
 import type { Queue } from './openQueue';
 import { withAccepted, withEntry, withRefused } from './outcomes';
 import { revisionOf, targetIn } from './targets';
-
-/** Any other failure says nothing about the write, which is tried again. */
-const isVerdict = (error: unknown): error is Refusal =>
-  error instanceof Refusal &&
-  error.status < 500 &&
-  error.status !== 429 &&
-  error.status !== 401;
 
 /** Sends what is waiting, in order. Rejects at the first write with no verdict. */
 export async function sendQueue(
@@ -46,7 +39,8 @@ export async function sendQueue(
       );
       await queue.update(entries => withAccepted(entries, id, appliedRevision));
     } catch (error) {
-      if (!isVerdict(error)) {
+      // A 401 is about the token, so the write waits for the next sign-in.
+      if (!isVerdict(error) || error.status === 401) {
         throw error;
       }
       await queue.update(entries => withRefused(entries, entry, error));

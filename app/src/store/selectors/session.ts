@@ -1,6 +1,6 @@
 import { tierAt } from '@pit/core/schemas/account';
 import { dayIn } from '@pit/core/time/calendar';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../state';
 import { selectSettings } from './portfolio';
 
@@ -23,6 +23,8 @@ export const selectStorageFailed = (state: RootState) =>
 export const selectNow = createSelector(
   [(state: RootState) => state.device.now],
   now => new Date(now),
+  // The default would keep every past time, and the numbers computed for it.
+  { memoize: lruMemoize },
 );
 
 /** As the server last sent it, with Pro ended at its expiry. */

@@ -1,5 +1,6 @@
-import { Refusal } from '@pit/core/refusal';
+import type { Refusal } from '@pit/core/refusal';
 import { checkHealth, requestDeletion } from '../../services/backend/calls';
+import { isVerdict } from '../../services/backend/errors';
 import { deletingChanged } from '../slices/session';
 import { writeRecord, type SessionRecord } from './record';
 import { retrying } from './retrying';
@@ -28,7 +29,7 @@ export function openDeletion(
     try {
       await requestDeletion(scope.backend);
     } catch (error) {
-      if (!(error instanceof Refusal) || error.status >= 500) {
+      if (!isVerdict(error)) {
         throw error;
       }
       if (error.code !== 'account_deleted') {

@@ -1,10 +1,8 @@
 import type { Write } from '@pit/core/schemas/write';
-import { withDiscarded, withResent } from '../queue/choices';
-import { nextToSend, type Entry } from '../queue/entry';
+import { isStuck, nextToSend } from '../queue/entry';
 import { openQueue } from '../queue/openQueue';
 import { sendQueue } from '../queue/sendQueue';
 import { queueKey } from '../queue/storedQueue';
-import { selectSynced } from '../selectors/portfolio';
 import { offlineChanged } from '../slices/device';
 import { openSync } from '../sync/openSync';
 import { watchPrices } from '../sync/prices';
@@ -86,13 +84,13 @@ export function openUserSession(
     void send();
   }
 
-  /** The other tab drops an accepted write once its own copy holds it. */
+  /** An accepted write that the other tab dropped must be in this copy first. */
   async function followOtherTab() {
-    const before = queue.entries();
-    const ids = new Set((await queue.load()).map(({ id }) => id));
-    if (before.some(({ id }) => !ids.has(id))) {
+    const kept = new Set((await queue.peek()).map(({ id }) => id));
+    if (queue.entries().some(entry => !isStuck(entry) && !kept.has(entry.id))) {
       await sync();
     }
+    await queue.load();
   }
 
   scope.onClose(
@@ -115,19 +113,13 @@ export function openUserSession(
   });
   void refresh();
 
-  const edit = (edited: (entries: Entry[]) => Entry[]) =>
-    change(() => queue.update(edited));
-
   return {
     scope,
     record,
     loaded,
     save: (writes: readonly Write[]) => change(() => queue.save(writes)),
-    discard: (key: string) => edit(entries => withDiscarded(entries, key)),
-    resend: (key: string) =>
-      edit(entries =>
-        withResent(entries, key, selectSynced(getState()), services.newId),
-      ),
+    discard: (key: string) => change(() => queue.discard(key)),
+    resend: (key: string) => change(() => queue.resend(key)),
     flush: send,
     refresh() {
       catchUpTime();

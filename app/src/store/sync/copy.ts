@@ -6,6 +6,7 @@ import type { Payment, Series } from '@pit/core/schemas/payment';
 import { DEFAULT_SETTINGS, type Settings } from '@pit/core/schemas/settings';
 import type { Snapshot } from '@pit/core/schemas/snapshot';
 import type { SyncReply } from '@pit/core/schemas/sync';
+import { idOf, upsert } from '../upsert';
 
 /** All that the server had for one user at `cursor`. */
 export interface Copy extends MarketReply {
@@ -33,26 +34,6 @@ export const EMPTY_COPY: Copy = {
 
 export const keyOfInstrument = ({ market, symbol }: Instrument) =>
   instrumentKey(market, symbol);
-
-const idOf = (record: { id: string }) => record.id;
-
-/** Known records keep their places and new ones go last, as the cache needs. */
-function upsert<Item>(
-  items: Item[],
-  changed: Item[],
-  keyOf: (item: Item) => string,
-): Item[] {
-  if (changed.length === 0) {
-    return items;
-  }
-  const waiting = new Map(changed.map(item => [keyOf(item), item]));
-  const kept = items.map(item => {
-    const key = keyOf(item);
-    const newer = waiting.get(key);
-    return newer && waiting.delete(key) ? newer : item;
-  });
-  return kept.concat([...waiting.values()]);
-}
 
 function mergePage(copy: Copy, page: SyncReply): Copy {
   const { market } = page;
