@@ -115,7 +115,7 @@ test('writes made offline in two tabs outlive both and arrive once', async ({
   expect((await user.get('/holdings')).holdings).toHaveLength(2);
 });
 
-test('the badge follows the browser’s connection, and a change elsewhere then shows', async ({
+test('with the connection lost a holding can be added, and both sides’ changes then meet', async ({
   page,
   context,
   server,
@@ -123,12 +123,16 @@ test('the badge follows the browser’s connection, and a change elsewhere then 
 }) => {
   const user = await server.newUser();
   await openAs(user);
+  // The other screens' scripts load in the background.
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
   await expect(badge(page)).toBeVisible();
   await user.addHolding(cash('75'));
+  await addHolding(page, WALLET);
+  await expectNetWorth(page, '250');
   await context.setOffline(false);
   await expect(badge(page)).toBeHidden();
-  await expectNetWorth(page, '75');
+  await expectNetWorth(page, '325');
 });
 
 test('an account deleted elsewhere leaves nothing in the browser', async ({

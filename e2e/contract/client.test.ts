@@ -15,7 +15,7 @@ const echo = http.createServer(async (request, response) => {
   }
 });
 beforeAll(() => once(echo.listen(0, '127.0.0.1'), 'listening'));
-afterAll(() => void echo.close().closeAllConnections());
+afterAll(() => echo.close().closeAllConnections());
 
 function client() {
   const { port } = echo.address() as AddressInfo;

@@ -159,7 +159,12 @@ export function simulatedPhone(setting: Setting) {
     act() {
       const stuck = random.pick(selectNotSaved(state()));
       const type = () => (form ? save() : openForm());
-      const saveAtOnce = () => (form ?? openForm(), save());
+      const saveAtOnce = () => {
+        if (!form) {
+          openForm();
+        }
+        save();
+      };
       const choices = [
         ...[type, type, saveAtOnce, saveAtOnce, saveAtOnce],
         () => (stuck ? decide(stuck) : app.fireTimers()),

@@ -34,7 +34,7 @@ export function retrying(
     } catch {
       const delay = Math.min(FIRST_DELAY_MS * 2 ** failures, LONGEST_DELAY_MS);
       failures += 1;
-      cancelRetry = scope.after(delay, () => void run());
+      cancelRetry = scope.after(delay, run);
       return false;
     }
   }

@@ -27,7 +27,7 @@ export function openUserSession(
   const deletion = openDeletion(scope, record, wipe);
   const prices = watchPrices(scope, () => sync());
   const frameKept = keepFrame(scope);
-  const catchUpTime = keepTime(scope, () => void refresh());
+  const catchUpTime = keepTime(scope, refresh);
   const loaded = Promise.allSettled([queue.load(), copy.load()]);
 
   const send = retrying(scope, async timeoutMs => {
