@@ -87,3 +87,7 @@ it('revokes one token, or all, and keeps the rest over a restart', async () => {
   expect((await signOut(second, { everywhere: true })).status).toBe(200);
   expect((await signOut(third)).status).toBe(401);
 });
+
+it('opens no sample account on a real server', async () => {
+  expect((await server.guest.send('POST', '/auth/demo')).status).toBe(404);
+});

@@ -40,11 +40,15 @@ export const authEndpoints = [
       open: true,
       reply: sessionSchema,
     },
-    ({ context }) => {
-      if (!context.demoUserId) {
-        throw new Refusal('not_found', 'This is not a demo server.');
+    async ({ context }) => {
+      const user = await context.db.models.User.findByPk(context.demoUserId);
+      if (!user) {
+        throw new Refusal(
+          'not_found',
+          'There is no sample account. Start the demo again to get one.',
+        );
       }
-      return openSession(context, context.demoUserId);
+      return openSession(context, user.id);
     },
   ),
   endpoint(
