@@ -16,7 +16,7 @@ export function editedValues(
   const name = row.name === row.symbol ? '' : row.name;
   const values = { ...valuesOf({ ...row, name }, today), ...edits };
   const { type, symbol, manualValue, cost } = values;
-  if (!isTradable(type) || !symbol.trim()) {
+  if (!isTradable(type)) {
     return values;
   }
   const exchange = edits.market ?? row.market ?? undefined;

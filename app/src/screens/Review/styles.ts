@@ -14,10 +14,10 @@ export const styles = StyleSheet.create({
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: space.sm,
   },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexBasis: '30%' },
   editor: {
     gap: space.lg,
     paddingTop: space.lg,

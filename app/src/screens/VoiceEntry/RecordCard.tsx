@@ -1,5 +1,6 @@
 import { LIMITS } from '@pit/core/limits';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
@@ -15,7 +16,7 @@ interface Props extends RecordingHandlers {
 
 export function RecordCard({ disabled, ...handlers }: Props) {
   const { t } = useTranslation('capture');
-  const { seconds, tooShort, press, release } = useHoldToRecord(handlers);
+  const { seconds, tooShort, press, release, tap } = useHoldToRecord(handlers);
   const recording = seconds !== null;
   return (
     <Card style={styles.recordCard}>
@@ -26,23 +27,26 @@ export function RecordCard({ disabled, ...handlers }: Props) {
         pressRetentionOffset={200}
         onPressIn={press}
         onPressOut={release}
+        onPress={tap}
         // Keeps a touch browser's menu away during the hold.
         onLongPress={() => {}}
         style={[styles.microphone, recording && styles.recording]}
         testID="record">
         {!recording && <Gradient kind="button" style={styles.glow} />}
-        <Icon
-          name="microphone"
-          size={40}
-          color={recording ? colors.onInk : colors.ink}
-        />
+        <View>
+          <Icon
+            name="microphone"
+            size={40}
+            color={recording ? colors.onInk : colors.ink}
+          />
+        </View>
       </Tappable>
       <Label variant="subheading" align="center" aria-live="polite">
         {t(recording ? 'voice.listening' : 'voice.hold')}
       </Label>
       <Label
         variant="small"
-        tone={tooShort ? 'warning' : 'secondary'}
+        tone={tooShort && !recording ? 'warning' : 'secondary'}
         align="center"
         testID="record-hint">
         {recording

@@ -21,6 +21,8 @@ export function useHoldToRecord({ onRecorded, onFailure }: RecordingHandlers) {
   const [tooShort, setTooShort] = useState(false);
   /** Ends the hold in progress, and says whether to keep its recording. */
   const end = useRef<((keep: boolean) => void) | null>(null);
+  /** A hold may begin while the one before it is still stopping. */
+  const microphoneFree = useRef<Promise<unknown>>(Promise.resolve());
 
   useEffect(() => () => end.current?.(false), []);
 
@@ -35,6 +37,7 @@ export function useHoldToRecord({ onRecorded, onFailure }: RecordingHandlers) {
     const recording = await startRecording();
     const start = clock().getTime();
     const elapsed = () => clock().getTime() - start;
+    setTooShort(false);
     setSeconds(0);
     const ticker = setInterval(() => {
       setSeconds(Math.floor(elapsed() / 1000));
@@ -57,22 +60,25 @@ export function useHoldToRecord({ onRecorded, onFailure }: RecordingHandlers) {
   }
 
   async function press() {
-    if (end.current) {
-      return;
-    }
-    setTooShort(false);
-    let audio: Media | null = null;
+    const ended = new Promise<boolean>(resolve => (end.current = resolve));
+    const recorded = microphoneFree.current.then(() => record(ended));
+    microphoneFree.current = recorded.catch(() => {});
     try {
-      audio = await record(new Promise(resolve => (end.current = resolve)));
+      const audio = await recorded;
       setTooShort(!audio);
+      if (audio) {
+        await onRecorded(audio).finally(audio.release);
+      }
     } catch (error) {
       onFailure(error);
     }
-    end.current = null;
-    if (audio) {
-      await onRecorded(audio).finally(audio.release);
-    }
   }
 
-  return { seconds, tooShort, press, release: () => end.current?.(true) };
+  return {
+    seconds,
+    tooShort,
+    press,
+    release: () => end.current?.(true),
+    tap: () => setTooShort(true),
+  };
 }
