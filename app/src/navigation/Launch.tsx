@@ -1,66 +1,70 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Home, newHomePlace } from '../components/Home';
 import { TabBar } from '../components/TabBar';
 import type { Destination } from '../config/destination';
 import type { FirstFrame } from '../services/storage/firstFrame';
-import type { Handover } from './handover';
 import { styles } from './styles';
 import { useStillness } from './useStillness';
 
-type Live = ComponentType<{ handover: Handover }>;
-
-/** Long enough for the cards below the numbers to be drawn first. */
-const HEAD_START_MS = 30;
+const afterPaint = () =>
+  new Promise<void>(resolve =>
+    requestAnimationFrame(() => setTimeout(resolve, 0)),
+  );
 
 /**
- * Draws Home from the stored first frame, and only then loads the store, the
- * navigator and their libraries. They take over in one step, and never in the
- * middle of a tap or a scroll.
+ * Draws Home's three numbers from the stored first frame, then the cards below
+ * them, and only then loads the store, the navigator and their libraries. Those
+ * take over in one step, and never in the middle of a tap or a scroll.
  */
 export function Launch({ frame }: { frame: FirstFrame | null }) {
   const [place] = useState(newHomePlace);
   const [tapped, setTapped] = useState<Destination | null>(null);
-  const [loaded, setLoaded] = useState<{ Live: Live } | Error>();
+  const [cards, setCards] =
+    useState<typeof import('../components/HomeCards')>();
+  const [rest, setRest] = useState<typeof import('./LiveApp')>();
+  const [failure, setFailure] = useState<unknown>();
   const [live, setLive] = useState(false);
   const { still, stir, handlers } = useStillness();
 
   useEffect(() => {
-    const load = () =>
-      import('./LiveApp').then(
-        ({ LiveApp }) => setLoaded({ Live: LiveApp }),
-        (error: Error) => setLoaded(error),
-      );
-    const timer = setTimeout(load, frame ? HEAD_START_MS : 0);
-    return () => clearTimeout(timer);
+    async function load() {
+      if (frame) {
+        await afterPaint();
+        setCards(await import('../components/HomeCards'));
+        await afterPaint();
+      }
+      setRest(await import('./LiveApp'));
+    }
+    load().catch(setFailure);
   }, [frame]);
 
-  if (loaded instanceof Error) {
-    // The stored numbers stay up until the user asks for more.
-    if (tapped || !frame) {
-      throw loaded;
-    }
-  } else if (loaded && live) {
-    return <loaded.Live handover={{ frame, place, tapped }} />;
-  } else if (loaded && still) {
+  // After a failure, the stored numbers stay up until the user asks for more.
+  if (failure && (tapped || !frame)) {
+    throw failure;
+  }
+  if (rest && live) {
+    return <rest.LiveApp handover={{ frame, place, tapped }} />;
+  }
+  if (rest && still) {
     setLive(true);
   }
-
+  if (!frame) {
+    return <View style={styles.page} />;
+  }
+  // The store refreshes as soon as it starts, so that tap needs no keeping.
+  const shared = {
+    words: frame.words,
+    place,
+    onOpen: setTapped,
+    onRefresh: stir,
+  };
   return (
     <View style={styles.page} {...handlers}>
-      {frame && (
-        <>
-          <Home
-            firstFrame
-            words={frame.words}
-            place={place}
-            onOpen={setTapped}
-            onRefresh={stir}
-            onScroll={stir}
-          />
-          <TabBar current="Home" labels={frame.words.tabs} onOpen={setTapped} />
-        </>
-      )}
+      <Home {...shared} onScroll={stir}>
+        {cards && <cards.HomeCards {...shared} />}
+      </Home>
+      <TabBar current="Home" labels={frame.words.tabs} onOpen={setTapped} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Destination } from '../../config/destination';
-import type { Caveat, HomeWords } from '../../i18n/homeWords';
-import { HomeCards } from './HomeCards';
+import type { HomeWords } from '../../i18n/homeWords';
+
 import { HomeTop } from './HomeTop';
 import { IncomeAndCoverage } from './IncomeAndCoverage';
 import type { HomePlace } from './place';
@@ -12,10 +12,8 @@ import { styles } from './styles';
 interface Props {
   words: HomeWords;
   place: HomePlace;
-  /** The launch's own Home, which draws the three numbers before the rest. */
-  firstFrame?: boolean;
-  /** About the app's state rather than its numbers. */
-  alerts?: readonly Caveat[];
+  /** The cards below the three numbers, which the launch loads later. */
+  children: ReactNode;
   offline?: boolean;
   refreshing?: boolean;
   onOpen(destination: Destination): void;
@@ -30,8 +28,7 @@ interface Props {
 export function Home({
   words,
   place,
-  firstFrame,
-  alerts = [],
+  children,
   offline = false,
   refreshing = false,
   onOpen,
@@ -39,7 +36,7 @@ export function Home({
   onScroll,
 }: Props) {
   const { top } = useSafeAreaInsets();
-  const whole = useDeferredValue(true, !firstFrame);
+
   const [start] = useState({ x: 0, y: place.scrolled });
   const [pulled, setPulled] = useState(false);
   const scroller = useRef<ScrollView>(null);
@@ -82,15 +79,7 @@ export function Home({
         />
         <View style={styles.cards}>
           <IncomeAndCoverage words={words} onOpen={onOpen} />
-          {whole && (
-            <HomeCards
-              words={words}
-              place={place}
-              alerts={alerts}
-              onOpen={onOpen}
-              onRefresh={onRefresh}
-            />
-          )}
+          {children}
         </View>
       </ScrollView>
     </View>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space, tints, TOUCH_TARGET } from '../../styles/theme';
+import { colors, space, TOUCH_TARGET } from '../../styles/theme';
 
 export const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
@@ -42,41 +42,4 @@ export const styles = StyleSheet.create({
   },
   spending: { flexGrow: 1, flexShrink: 1 },
   prompt: { textDecorationLine: 'underline' },
-  allocation: { gap: space.md },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: space.xs,
-    marginRight: -space.sm,
-  },
-  legendItem: { minWidth: '33.3%', paddingRight: space.xs },
-  dot: { width: 8, height: 8, borderRadius: 4 },
-  listTitle: { paddingHorizontal: space.lg, paddingTop: space.lg },
-  tiles: { flexDirection: 'row', alignItems: 'center' },
-  sideTile: {
-    width: 64,
-    height: 64,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: -2,
-    marginTop: space.lg,
-    borderRadius: radius.card,
-  },
-  leftTile: {
-    backgroundColor: tints.green.soft,
-    transform: [{ rotate: '-10deg' }],
-  },
-  rightTile: {
-    backgroundColor: tints.violet.soft,
-    transform: [{ rotate: '10deg' }],
-  },
-  middleTile: {
-    zIndex: 1,
-    width: 76,
-    height: 76,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.sheet,
-  },
-  promise: { marginTop: space.md },
 });

@@ -1,4 +1,5 @@
 import { Home, type HomePlace } from '../../components/Home';
+import { HomeCards } from '../../components/HomeCards';
 import { useOpen } from '../../hooks/useOpen';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { FirstFrame } from '../../services/storage/firstFrame';
@@ -20,15 +21,16 @@ export function HomeScreen({ frame, place }: Props) {
     frame && (userId ?? frame.userId) === frame.userId ? frame.words : null;
   const words = useAppSelector(selectHomeWords) ?? stored;
   const { refreshing, refresh } = useRefresh();
-  const shared = {
-    offline: useAppSelector(selectOffline),
-    alerts: useAlerts(),
-    onOpen: useOpen(),
-    onRefresh: refresh,
-  };
-  return words ? (
-    <Home {...shared} words={words} place={place} refreshing={refreshing} />
-  ) : (
-    <HomeLoading {...shared} />
+  const offline = useAppSelector(selectOffline);
+  const alerts = useAlerts();
+  const actions = { onOpen: useOpen(), onRefresh: refresh };
+  if (!words) {
+    return <HomeLoading {...actions} offline={offline} alerts={alerts} />;
+  }
+  const shared = { ...actions, words, place };
+  return (
+    <Home {...shared} offline={offline} refreshing={refreshing}>
+      <HomeCards {...shared} alerts={alerts} />
+    </Home>
   );
 }

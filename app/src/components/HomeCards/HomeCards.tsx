@@ -6,23 +6,31 @@ import { tints } from '../../styles/theme';
 import { Card } from '../Card';
 import { CaveatList } from '../CaveatList';
 import { HistoryCard } from '../HistoryCard';
+import type { HomePlace } from '../Home';
 import { Label } from '../Label';
 import { ListRow } from '../ListRow';
 import { StackedBar } from '../StackedBar';
 import { FirstHolding } from './FirstHolding';
-import type { HomePlace } from './place';
+
 import { styles } from './styles';
 
 interface Props {
   words: HomeWords;
   place: HomePlace;
-  alerts: readonly Caveat[];
+  /** About the app's state rather than its numbers. */
+  alerts?: readonly Caveat[];
   onOpen(destination: Destination): void;
   onRefresh(): void;
 }
 
 /** Everything below the three numbers. */
-export function HomeCards({ words, place, alerts, onOpen, onRefresh }: Props) {
+export function HomeCards({
+  words,
+  place,
+  alerts = [],
+  onOpen,
+  onRefresh,
+}: Props) {
   const { labels, allocation, payments } = words;
   const caveats = [...alerts, ...words.caveats];
   const caveatsOf = (urgent: boolean) => (
