@@ -152,16 +152,12 @@ describe.each(BACKENDS)('$name', ({ open }) => {
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  test('revokes one token, or all of a user’s', async () => {
+  test('revokes the token that signs out, and no other', async () => {
     const first = await newUser();
-    const [second, third] = [
-      await newUser(first.email),
-      await newUser(first.email),
-    ];
+    const second = await newUser(first.email);
     await calls.revokeToken(first.backend);
     await expect(first.sync()).rejects.toMatchObject({ code: 'unauthorized' });
-    await calls.revokeToken(second.backend, true);
-    await expect(third.sync()).rejects.toMatchObject({ code: 'unauthorized' });
+    expect(await second.sync()).toMatchObject({ more: false });
   });
 
   test('tells a deleted account’s tokens so, and starts the email anew', async () => {

@@ -17,8 +17,7 @@ export const signIn = (session: Session, { sample = false } = {}) =>
   thunk(sessions => sessions.signIn(session, sample));
 
 /** The queue stays on the device for this user's next sign-in. */
-export const signOut = ({ everywhere = false } = {}) =>
-  thunk(sessions => sessions.signOut(everywhere));
+export const signOut = () => thunk(sessions => sessions.signOut());
 
 /** `pending` means that no reply came; it is then finished in the background. */
 export const deleteAccount = () =>

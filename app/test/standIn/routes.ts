@@ -11,6 +11,7 @@ import { writeSchema } from '@pit/core/schemas/write';
 import { v4 } from 'uuid';
 import type { Outgoing } from '../../src/services/backend/transport';
 import { standInAccount, type StandInAccount, type World } from './account';
+import { standInFamily } from './family';
 
 /** By method and path, such as `GET /family`. Returns a body or throws. */
 export type Routes = Record<string, (request: Outgoing) => unknown>;
@@ -54,7 +55,9 @@ export function standInRoutes(world: World) {
     return account;
   }
 
+  const family = standInFamily(world, caller);
   const routes: Routes = {
+    ...family.routes,
     'GET /health': () => ({}),
     'GET /server': () => SERVER_INFO,
     'POST /auth/code': ({ body }) => {
@@ -68,13 +71,8 @@ export function standInRoutes(world: World) {
       return openSession(email);
     },
     'POST /auth/sign-out': request => {
-      const account = caller(request);
-      const { everywhere } = request.body as { everywhere?: boolean };
-      tokens.forEach((owner, token) => {
-        if (everywhere ? owner === account : token === request.token) {
-          tokens.delete(token);
-        }
-      });
+      caller(request);
+      tokens.delete(request.token);
     },
     'POST /writes': request =>
       caller(request).apply(parseInput(writeSchema, request.body)),
@@ -92,9 +90,10 @@ export function standInRoutes(world: World) {
       return { holdings: holdings.filter(({ deletedAt }) => !deletedAt) };
     },
     'DELETE /account': request => {
-      const { email } = caller(request);
+      const account = caller(request);
       parseInput(deleteAccountSchema, request.body);
-      accounts.delete(email);
+      family.leave(account);
+      accounts.delete(account.email);
     },
   };
 

@@ -31,11 +31,11 @@ export const refreshMarket = (backend: Backend) =>
 export const checkHealth = (backend: Backend) =>
   backend.request({ method: 'GET', path: '/health', open: true });
 
-export const revokeToken = (backend: Backend, everywhere = false) =>
+export const revokeToken = (backend: Backend) =>
   backend.request({
     method: 'POST',
     path: '/auth/sign-out',
-    body: { everywhere },
+    body: {},
     timeoutMs: 5000,
   });
 

@@ -104,16 +104,13 @@ export function createSessions(
     open(record);
   }
 
-  /** Leaving this device needs no server; leaving all of them does. */
-  async function signOut(everywhere: boolean) {
+  /** The device is cleared first, so that leaving needs no server. */
+  async function signOut() {
     const leaving = current;
     if (!leaving) {
       return;
     }
-    if (everywhere) {
-      await revokeToken(leaving.scope.backend, true);
-      return inTurn(() => end('signOut'));
-    }
+    // Read now, while the keychain still has it.
     await leaving.bearer.token().catch(() => {});
     await inTurn(() => end('signOut'));
     await revokeToken(leaving.scope.backend).catch(async error => {
