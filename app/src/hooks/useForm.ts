@@ -20,6 +20,8 @@ export interface FieldProps<Value> {
   onChange(value: Value): void;
   onBlur?(): void;
   error?: string;
+  /** A new object each time Save stops at this field, which takes the focus. */
+  stop?: object;
 }
 
 /** What a page needs to know of the form that it holds. */
@@ -61,6 +63,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
   const [saved, setSaved] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   const [refused, setRefused] = useState<ReturnType<typeof refusedField>>(null);
+  const [stop, setStop] = useState<{ name?: string }>({});
   // A second tap can come before React draws the button as busy.
   const submitting = useRef(false);
 
@@ -101,6 +104,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
   function edit(next: (current: Values) => Values) {
     setSaved(false);
     setRefused(null);
+    setStop({});
     setFailure(null);
     void formik.setValues(next);
   }
@@ -116,6 +120,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
     field: name => ({
       value: formik.values[name],
       onChange: value => edit(current => ({ ...current, [name]: value })),
+      stop: stop.name === name ? stop : undefined,
       // Passing through an empty field is no mistake yet.
       onBlur: () => {
         void formik.setFieldTouched(name, formik.values[name] !== '');
@@ -133,6 +138,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
       }
       submitting.current = true;
       setFailure(null);
+      setStop({ name: Object.keys(opening).find(name => errors[name]) });
       void formik.submitForm().finally(() => {
         submitting.current = false;
       });

@@ -74,8 +74,7 @@ export async function addHolding(page: Page, holding: TypedHolding) {
 export const holdingRow = (page: Page, name: string) =>
   page.getByTestId('holding-row').filter({ hasText: name });
 
-/** Swipes a row to the left, and taps the Delete that it uncovers. */
-export async function swipeToDelete(page: Page, row: Locator) {
+export async function swipeLeft(page: Page, row: Locator) {
   await row.hover();
   const { x, y, width, height } = (await row.boundingBox())!;
   const [right, middle] = [x + width - 44, y + height / 2];
@@ -83,5 +82,10 @@ export async function swipeToDelete(page: Page, row: Locator) {
   await page.mouse.down();
   await page.mouse.move(right - 140, middle, { steps: 12 });
   await page.mouse.up();
-  await row.locator('xpath=../..').getByTestId('swipe-delete').click();
+}
+
+/** Swipes a row, and taps the Delete that it uncovers. */
+export async function swipeToDelete(page: Page, row: Locator) {
+  await swipeLeft(page, row);
+  await page.getByTestId('swipe-delete').click();
 }

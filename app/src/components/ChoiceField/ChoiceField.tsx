@@ -34,7 +34,7 @@ export function ChoiceField<Value extends string>({
               onPress={() => onChange(option.value)}
               style={[styles.option, chosen && styles.chosen]}>
               {option.icon && (
-                <Icon name={option.icon} size={18} color={colors[tone]} />
+                <Icon name={option.icon} size={16} color={colors[tone]} />
               )}
               <Label
                 variant="small"

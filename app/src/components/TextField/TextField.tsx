@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import type { FieldProps } from '../../hooks/useForm';
 import { colors } from '../../styles/theme';
 import { Field, InputBox, type FieldWording } from '../Field';
 import { Label } from '../Label';
-import { styles } from './styles';
+import { noOutline, styles } from './styles';
 
 export interface TextFieldProps
   extends
@@ -23,13 +23,21 @@ export function TextField({
   unit,
   onChange,
   onBlur,
+  stop,
   ...input
 }: TextFieldProps) {
   const [focused, setFocused] = useState(false);
+  const box = useRef<TextInput>(null);
+  useEffect(() => {
+    if (stop) {
+      box.current?.focus();
+    }
+  }, [stop]);
   return (
     <Field {...{ label, optional, hint, error }} testID={input.testID}>
       <InputBox focused={focused} invalid={Boolean(error)}>
         <TextInput
+          ref={box}
           aria-label={label}
           aria-invalid={Boolean(error)}
           maxFontSizeMultiplier={2}
@@ -41,7 +49,7 @@ export function TextField({
             setFocused(false);
             onBlur?.();
           }}
-          style={styles.input}
+          style={[styles.input, noOutline]}
         />
         {unit ? (
           <Label tone="secondary" weight="medium" style={styles.unit}>

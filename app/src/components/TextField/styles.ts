@@ -10,9 +10,9 @@ export const styles = StyleSheet.create({
     color: colors.ink,
     fontFamily: fonts.regular,
     fontSize: 16,
-    // The box around it shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   unit: { paddingRight: space.md },
 });
+
+/** The box shows the focus. Outside the sheet, it outranks the page's own rule. */
+export const noOutline = { outlineWidth: 0 };

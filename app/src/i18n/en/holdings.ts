@@ -29,8 +29,9 @@ export const holdings = {
     body: 'Add stocks, funds, crypto, cash, deposits or property, in any currency.',
   },
   row: {
-    noPrice: 'No price. Tap to set one',
-    noRate: 'No {{currency}} rate. Tap to retry',
+    noPrice: 'no price',
+    setPrice: 'Set price',
+    noRate: 'no exchange rate',
     manual: 'your price of {{date}}',
     stale: 'price of {{date}}',
     until: 'until {{date}}',
@@ -64,9 +65,9 @@ export const holdings = {
     type: 'Type',
     name: 'Name',
     nameExample: {
-      cash: 'Current account',
-      deposit: 'Fixed deposit',
-      property: 'City flat',
+      cash: 'Such as Current account',
+      deposit: 'Such as Fixed deposit',
+      property: 'Such as City flat',
     },
     atLimit:
       'All {{limit}} free slots are used. Cash, deposits and property stay unlimited.',
@@ -92,7 +93,7 @@ export const holdings = {
     },
     lookup: {
       checking: 'Looking for its price…',
-      priced: '{{price}} as of {{time}}. The price updates by itself.',
+      priced: '{{price}} as of {{time}}, updated hourly',
       unknown:
         'No price source knows this symbol. Check it, or enter a price yourself.',
       no_source:

@@ -1,5 +1,6 @@
 export const income = {
   add: 'Add income',
+  addBrief: 'Add',
   average: 'Monthly average',
   yearly: '{{amount}} a year',
   breakdown: 'Shows how it is worked out',

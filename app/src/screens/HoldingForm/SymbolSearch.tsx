@@ -25,6 +25,7 @@ export function SymbolSearch({ missing, onChoose, onByHand }: Props) {
   const { status, results } = useSymbolSearch(text);
   const fruitless =
     status !== 'idle' && status !== 'searching' && results.length === 0;
+  const advice = fruitless ? t(`form.search.${status}`) : undefined;
   return (
     <View style={styles.search}>
       <TextField
@@ -32,8 +33,8 @@ export function SymbolSearch({ missing, onChoose, onByHand }: Props) {
         placeholder={t('form.search.example')}
         value={text}
         onChange={setText}
-        hint={fruitless ? t(`form.search.${status}`) : undefined}
-        error={missing && !fruitless ? t('form.search.missing') : undefined}
+        hint={advice}
+        error={missing ? (advice ?? t('form.search.missing')) : undefined}
         maxLength={80}
         inputMode="search"
         autoComplete="off"

@@ -39,7 +39,10 @@ export function useHoldingForm(params: HoldingFormParams, base: Currency) {
   const [stored] = useState(current);
   const [initialValues] = useState(() =>
     valuesOf(
-      unsaved && 'write' in unsaved && unsaved.write.op === 'putHolding'
+      !params.focus &&
+        unsaved &&
+        'write' in unsaved &&
+        unsaved.write.op === 'putHolding'
         ? unsaved.write.input
         : stored
           ? inputOf(stored)

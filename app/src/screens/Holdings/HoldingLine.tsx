@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteHolding } from '../../components/DeleteHolding';
 import { ListRow } from '../../components/ListRow';
 import { SwipeRow } from '../../components/SwipeRow';
+import { useRefresh } from '../../hooks/useRefresh';
 import { useUnsaved } from '../../hooks/useUnsaved';
 import { formatDate, formatMoney, formatPercent } from '../../i18n/format';
 import { wordUnits } from '../../i18n/wordHolding';
@@ -35,11 +36,9 @@ const termsOf = ({ holding }: HoldingRow, today: string, t: Words) => [
     }),
 ];
 
-function gapOf({ gap, value, currency }: HoldingRow, t: Words) {
+function gapOf({ gap, value }: HoldingRow, t: Words) {
   if (!value) {
-    return gap?.kind === 'no_rate'
-      ? t('row.noRate', { currency })
-      : t('row.noPrice');
+    return gap?.kind === 'no_rate' ? t('row.noRate') : t('row.noPrice');
   }
   return (
     gap?.date &&
@@ -64,6 +63,14 @@ export const HoldingLine = memo(({ row, base, divider }: Props) => {
   const today = useAppSelector(selectToday);
   const offline = useAppSelector(selectOffline);
   const waiting = useUnsaved(id)?.status === 'waiting';
+  const { refresh } = useRefresh();
+  const fix = row.local
+    ? { label: t('detail.refresh'), onPress: refresh }
+    : {
+        label: t('row.setPrice'),
+        onPress: () =>
+          navigation.navigate('HoldingForm', { id, focus: 'price' }),
+      };
   const detail = [
     ...sizeOf(row, base),
     ...termsOf(row, today, t),
@@ -74,6 +81,8 @@ export const HoldingLine = memo(({ row, base, divider }: Props) => {
     <SwipeRow
       id={id}
       testID="holding-row"
+      divider={divider}
+      action={value ? undefined : fix}
       onPress={() => navigation.navigate('HoldingDetail', { id })}
       onDelete={() => remove(holding)}>
       <ListRow
@@ -82,9 +91,8 @@ export const HoldingLine = memo(({ row, base, divider }: Props) => {
         tag={currency === base ? undefined : currency}
         detail={detail.filter(Boolean).join(' · ')}
         detailTone={value ? 'secondary' : 'warning'}
-        value={formatMoney(value, base)}
+        value={value ? formatMoney(value, base) : undefined}
         valueDetail={sharePercent ? formatPercent(sharePercent) : undefined}
-        divider={divider}
       />
     </SwipeRow>
   );

@@ -21,6 +21,7 @@ import {
   selectBaseCurrency,
   selectReceived,
 } from '../../store/selectors/ledgerLists';
+import { selectOffline } from '../../store/selectors/session';
 import { RecurringRow } from './RecurringRow';
 import { styles } from './styles';
 import { keyOf, useSections, type IncomeView } from './useSections';
@@ -32,6 +33,8 @@ export function Income() {
   const navigation = useNavigation();
   const [view, setView] = useState<IncomeView>('received');
   const base = useAppSelector(selectBaseCurrency);
+  // The offline badge needs part of the button's room.
+  const offline = useAppSelector(selectOffline);
   const received = useWhileFocused(selectReceived);
   const sections = useSections(view, received?.months, base);
   const add = () => navigation.navigate('PaymentForm');
@@ -44,7 +47,8 @@ export function Income() {
         <Button
           small
           icon="plus"
-          label={t('add')}
+          label={t(offline ? 'addBrief' : 'add')}
+          accessibilityLabel={t('add')}
           onPress={add}
           testID="add-income"
         />

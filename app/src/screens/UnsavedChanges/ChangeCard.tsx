@@ -91,7 +91,13 @@ export function ChangeCard({ change }: { change: NotSaved }) {
                   navigation.navigate('Paywall', { reason: 'limit' })
                 }
               />
-            ) : null}
+            ) : (
+              <Button
+                small
+                label={t('common:retry')}
+                onPress={() => choose(retry)}
+              />
+            )}
             {form && (
               <Button
                 small
@@ -100,12 +106,6 @@ export function ChangeCard({ change }: { change: NotSaved }) {
                 onPress={() => navigation.navigate(form, { id: key })}
               />
             )}
-            <Button
-              small
-              variant="quiet"
-              label={t('common:retry')}
-              onPress={() => choose(retry)}
-            />
             <Button
               small
               variant="quiet"

@@ -20,7 +20,7 @@ export function Side({ title, facts, children, testID }: Props) {
       </Label>
       <View style={styles.facts}>
         {facts.map(({ label, text }) => (
-          <View key={label}>
+          <View key={label} style={styles.fact}>
             <Label variant="caption" tone="secondary">
               {label}
             </Label>

@@ -22,5 +22,12 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.page,
     borderRadius: radius.button,
   },
-  facts: { flexGrow: 1, gap: space.sm },
+  facts: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    gap: space.sm,
+  },
+  fact: { minWidth: 104, maxWidth: '100%' },
 });
