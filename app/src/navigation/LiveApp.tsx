@@ -26,6 +26,7 @@ function CurrentFlow({ handover: first }: { handover: Handover }) {
   const [handover, setHandover] = useState(first);
   useEffect(() => {
     if (status === 'signedOut') {
+      onboardingScreen.preload().catch(() => {});
       setHandover({ frame: null, place: newHomePlace(), tapped: null });
     }
   }, [status]);

@@ -14,7 +14,7 @@ export function CoverageRing({
   text: string;
 }) {
   const scale = Math.min(useWindowDimensions().fontScale, 2);
-  const fontSize = scale * Math.min(15, 96 / text.length);
+  const fontSize = scale * Math.min(15, 78 / text.length);
   return (
     <View style={styles.ring}>
       <View aria-hidden>

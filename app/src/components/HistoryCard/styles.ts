@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: TOUCH_TARGET,

@@ -77,7 +77,6 @@ export function IncomeAndCoverage({ words, onOpen }: Props) {
               styles.spending,
               // Drops below the ring rather than break an amount in two.
               { flexBasis: longestWord * CHARACTER_WIDTH * fontScale },
-              !spending && styles.prompt,
             ]}>
             {note}
           </Label>

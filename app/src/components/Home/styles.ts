@@ -19,6 +19,7 @@ export const styles = StyleSheet.create({
   },
   shrink: { flexShrink: 1 },
   status: {
+    alignContent: 'center',
     minHeight: TOUCH_TARGET,
     marginTop: -space.xs,
     marginBottom: -space.sm,
@@ -41,5 +42,4 @@ export const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   spending: { flexGrow: 1, flexShrink: 1 },
-  prompt: { textDecorationLine: 'underline' },
 });

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     rowGap: space.xs,
     marginRight: -space.sm,
   },
-  legendItem: { minWidth: '33.3%', paddingRight: space.xs },
+  legendItem: { minWidth: '33.3%', paddingRight: 6 },
   dot: { width: 8, height: 8, borderRadius: 4 },
   listTitle: { paddingHorizontal: space.lg, paddingTop: space.lg },
   tiles: { flexDirection: 'row', alignItems: 'center' },

@@ -72,6 +72,10 @@ export function BreakdownPage({
   const caveats = [...groupBy(gaps, gap => gap.kind).values()].flatMap(all =>
     all[0] ? wordGap(all[0], all.length) : [],
   );
+  const warningsFirst = caveats.sort(
+    (left, right) =>
+      Number(left.tone === 'info') - Number(right.tone === 'info'),
+  );
   const items = sections
     .filter(({ rows }) => rows.length > 0)
     .flatMap((section): Item[] => [
@@ -89,7 +93,11 @@ export function BreakdownPage({
         ListHeaderComponent={
           <View style={styles.top}>
             {summary}
-            <CaveatList caveats={caveats} onOpen={open} onRefresh={refresh} />
+            <CaveatList
+              caveats={warningsFirst}
+              onOpen={open}
+              onRefresh={refresh}
+            />
             {items.length === 0 && empty}
           </View>
         }
