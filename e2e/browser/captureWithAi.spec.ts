@@ -14,7 +14,6 @@ const test = base.extend<
 >({
   ai: [
     // Playwright reads a fixture's needs from this pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const ai = await startAiStandIn();
       await provide(ai);

@@ -31,11 +31,7 @@ function DeviceNotice({ reason }: Pick<MediaFailure, 'reason'>) {
       tone="danger"
       testID="capture-failure"
       text={t(`device.${denied && !open ? 'blockedInBrowser' : reason}`)}
-      action={
-        open
-          ? { label: t('device.settings'), onPress: () => void open() }
-          : undefined
-      }
+      action={open ? { label: t('device.settings'), onPress: open } : undefined}
     />
   );
 }

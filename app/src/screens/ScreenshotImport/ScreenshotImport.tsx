@@ -56,7 +56,12 @@ function Reader() {
   const usedUp = allowance?.remaining === 0;
   const disabled = state.status === 'reading' || usedUp;
 
-  useEffect(() => () => void picked?.image.release(), [picked]);
+  useEffect(
+    () => () => {
+      void picked?.image.release();
+    },
+    [picked],
+  );
 
   async function pick(source: ImageSource) {
     const image = await pickImage(source).catch(fail);

@@ -1,6 +1,6 @@
 import { guessInstrument } from '@pit/core/imports/guessInstrument';
 import type { Cell, Line } from './cells';
-import { NUMBER } from './figures';
+import { crossCheck, decimalMarkOf, NUMBER, readFigure } from './figures';
 
 /** A quantity on the screen. Each one stands for a holding. */
 export interface FoundQuantity {
@@ -124,12 +124,26 @@ function inColumn(lines: Line[], index: number): FoundQuantity[] {
   });
 }
 
+/** With no heading, a first figure that turns a price into a value may be one. */
+function byArithmetic({ cells }: Line): FoundQuantity[] {
+  const texts = cells.map(cell => cell.text);
+  const mark = decimalMarkOf(texts);
+  const at = texts.findIndex(
+    (text, index) => index > 0 && /^[\d.,]+$/.test(text),
+  );
+  const [cell, written = ''] = [cells[at], texts[at]];
+  const { value } = readFigure(written, mark);
+  return cell && value && crossCheck(value, texts.slice(at + 1), mark).confirmed
+    ? [{ cell, written, phrase: written, misplaced: true }]
+    : [];
+}
+
 /** Those under a table's heading, or else those that a list names as such. */
 export function findQuantities(lines: Line[]) {
   const phrased = lines.flatMap(line => line.cells.flatMap(inPhrase)[0] ?? []);
   const tabled = lines.flatMap((_, index) => inColumn(lines, index));
   const headings = lines.filter((_, index) => columnOf(lines, index));
-  return tabled.length > phrased.length * 2 || phrased.length === 0
-    ? { quantities: tabled, headings }
-    : { quantities: phrased, headings };
+  const named = tabled.length > phrased.length * 2 ? tabled : phrased;
+  const quantities = named.length > 0 ? named : lines.flatMap(byArithmetic);
+  return { quantities, headings };
 }

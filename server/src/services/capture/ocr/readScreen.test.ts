@@ -93,6 +93,11 @@ test.each([
     'SAP     125 shares    $200.00    $2,500.00',
     'quantity',
   ],
+  [
+    'a figure under no heading',
+    'SAP    12    $200.00    $2,400.00',
+    'quantity',
+  ],
   ['an unsure symbol', 'SAP?    12 shares', 'symbol'],
   ['a zero for an O', '0       12 shares', 'symbol'],
   ['a name with no symbol', 'Allianz    12 shares', 'symbol'],

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { Word } from './cells';
+import { keepInk, type GreyImage } from './ink';
 import { mergeLanguages } from './mergeLanguages';
 
 /** Each model's data, and the size in pixels at which it reads a screen best. */
@@ -10,33 +11,36 @@ const LANGUAGES = {
 
 const TALLEST_RATIO = 2.5;
 
-/** Dark text on white, with grey and coloured text darkened. */
-async function prepare(jpeg: Buffer, width: number): Promise<Buffer> {
+async function inkOf(jpeg: Buffer): Promise<GreyImage> {
   const { default: sharp } = await import('sharp');
-  const { r, g, b } = (await sharp(jpeg).stats()).dominant;
-  const ground = (r + g + b) / 3;
-  const dark = ground < 128;
-  const white = Math.max(ground, 255 - ground) - 12;
-  const black = white / 4;
-  const gain = 255 / (white - black);
-  return sharp(jpeg)
+  const { data, info } = await sharp(jpeg)
+    .greyscale()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const image = { data, width: info.width, height: info.height };
+  keepInk(image);
+  return image;
+}
+
+async function pageOf({ data, ...size }: GreyImage, width: number) {
+  const { default: sharp } = await import('sharp');
+  return sharp(data, { raw: { ...size, channels: 1 } })
     .resize({ width, height: width * TALLEST_RATIO, fit: 'inside' })
     .greyscale()
-    .linear(dark ? -gain : gain, gain * (dark ? 255 - black : -black))
     .png({ compressionLevel: 1 })
     .toBuffer();
 }
 
 /** Each reading has its own thread, which ends with it and keeps nothing. */
 async function readLines(
-  jpeg: Buffer,
+  ink: GreyImage,
   language: keyof typeof LANGUAGES,
   signal: AbortSignal,
 ): Promise<Word[][]> {
   const { default: tesseract } = await import('tesseract.js');
   const { load, width } = LANGUAGES[language];
   const { langPath } = (await load()).default;
-  const page = await prepare(jpeg, width);
+  const page = await pageOf(ink, width);
   const scale = LANGUAGES.eng.width / width;
   signal.throwIfAborted();
   const worker = await tesseract.createWorker(
@@ -54,6 +58,8 @@ async function readLines(
     await worker.setParameters({
       tessedit_pageseg_mode: tesseract.PSM.SINGLE_BLOCK,
       user_defined_dpi: '300',
+      // Its own file system's, which keeps its chatter out of the log.
+      debug_file: '/dev/null',
     });
     signal.throwIfAborted();
     const { data } = await new Promise<Tesseract.RecognizeResult>(
@@ -85,9 +91,10 @@ export async function recognize(
   jpeg: Buffer,
   signal: AbortSignal,
 ): Promise<Word[][]> {
+  const ink = await inkOf(jpeg);
   const [latin, chinese] = await Promise.all([
-    readLines(jpeg, 'eng', signal),
-    readLines(jpeg, 'chi_sim', signal),
+    readLines(ink, 'eng', signal),
+    readLines(ink, 'chi_sim', signal),
   ]);
   return mergeLanguages(latin, chinese);
 }
