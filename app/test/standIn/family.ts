@@ -1,5 +1,5 @@
 import { combineTotals, type MemberTotals } from '@pit/core/numbers/family';
-import { computeNumbers } from '@pit/core/numbers/numbers';
+import { baseOf, computeNumbers } from '@pit/core/numbers/numbers';
 import { Refusal } from '@pit/core/refusal';
 import { acceptSchema, INVITE_CODE_LENGTH } from '@pit/core/schemas/family';
 import { parseInput } from '@pit/core/schemas/parse';
@@ -31,7 +31,7 @@ export function standInFamily(
   function totalsOf(member: StandInAccount): MemberTotals {
     const numbers = computeNumbers(member.portfolio(), world.clock());
     return {
-      currency: numbers.currency,
+      currency: baseOf(numbers),
       netWorthBase: numbers.netWorth.toFixed(),
       monthlyIncomeBase: numbers.monthlyIncome.toFixed(),
       spending: numbers.spending?.toFixed() ?? null,
