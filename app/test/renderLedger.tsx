@@ -18,7 +18,7 @@ import { selectPortfolio } from '../src/store/selectors/portfolio';
 import { renderWithStore } from './renderWithStore';
 import type { AppOptions } from './signedInApp';
 
-export const NOW = '2026-11-18T09:12:00.000Z';
+const NOW = '2026-11-18T09:12:00.000Z';
 
 const SCREENS = {
   Start: () => <Text>Start</Text>,

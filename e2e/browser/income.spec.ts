@@ -1,4 +1,4 @@
-import { addMonths, firstOfMonth } from '@pit/core/time/calendar';
+import { addMonths, firstOfMonth } from '../../core/src/time/calendar';
 import { deposit, rent } from '../../server/test/holdings';
 import { expect, test } from './support/fixtures';
 import { saveForm } from './support/ledger';

@@ -34,7 +34,7 @@ export interface FormStatus {
   failure: string | null;
 }
 
-export interface Form<Values> extends FormStatus {
+interface Form<Values> extends FormStatus {
   values: Values;
   field<Name extends keyof Values & string>(
     name: Name,

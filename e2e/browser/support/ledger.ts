@@ -1,7 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { openTab } from './signIn';
 
-export interface TypedHolding {
+interface TypedHolding {
   type: 'stock' | 'fund' | 'crypto' | 'cash' | 'deposit' | 'property';
   name?: string;
   currency?: string;
@@ -20,7 +20,7 @@ export async function openHoldingForm(page: Page) {
   await page.getByTestId('add-manual').click();
 }
 
-export async function chooseCurrency(page: Page, currency: string) {
+async function chooseCurrency(page: Page, currency: string) {
   await page.getByTestId('currency').click();
   await page.getByTestId('currency-search').fill(currency);
   await page.getByTestId(`currency-${currency}`).click();
@@ -89,3 +89,13 @@ export async function swipeToDelete(page: Page, row: Locator) {
   await swipeLeft(page, row);
   await page.getByTestId('swipe-delete').click();
 }
+
+type User = { get(path: string): Promise<{ holdings: object[] }> };
+
+export const expectStored = (user: User, holdings: object[]) =>
+  expect
+    .poll(async () => (await user.get('/holdings')).holdings)
+    .toMatchObject(holdings);
+
+export const back = (page: Page) =>
+  page.getByRole('button', { name: 'Back' }).first().click();

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectOffline } from '../../store/selectors/session';
 import { BigAmount } from '../BigAmount';
 import { Label } from '../Label';
+import { Notice } from '../Notice';
 import { OfflineBadge } from '../OfflineBadge';
 import { Shimmer } from '../Shimmer';
 import { TabHeader } from '../TabHeader';
@@ -25,6 +27,7 @@ interface Props {
 
 /** A tab with one figure in its header and a `CardList` below. */
 export function TabPage({ title, action, figure, children }: Props) {
+  const { t } = useTranslation('holdings');
   const offline = useAppSelector(selectOffline);
   return (
     <View style={styles.page}>
@@ -63,6 +66,9 @@ export function TabPage({ title, action, figure, children }: Props) {
         children
       ) : (
         <View style={styles.loading}>
+          {offline && (
+            <Notice icon="cloud-off-outline" text={t('neverLoaded')} />
+          )}
           <Shimmer height={180} />
           <Shimmer height={120} />
         </View>

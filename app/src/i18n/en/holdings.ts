@@ -1,5 +1,6 @@
 export const holdings = {
   add: 'Add a holding',
+  neverLoaded: 'Your records will load once the server can be reached.',
   upgrade: 'Upgrade',
   count_one: '{{count}} holding',
   count_other: '{{count}} holdings',

@@ -46,7 +46,7 @@ export function Income() {
       action={
         <Button
           small
-          icon="plus"
+          icon={offline ? undefined : 'plus'}
           label={t(offline ? 'addBrief' : 'add')}
           accessibilityLabel={t('add')}
           onPress={add}
