@@ -27,7 +27,7 @@ export async function shareFile(file: OutgoingFile): Promise<boolean> {
     return success;
   } finally {
     if (stillRead) {
-      setTimeout(() => void removeFile(path), ANDROID_READING_MS);
+      setTimeout(() => removeFile(path), ANDROID_READING_MS);
     } else {
       await removeFile(path);
     }

@@ -120,8 +120,7 @@ export const settings = {
     },
     overLimit:
       'This would make {{total}} stocks, funds and coins, and the free plan holds {{limit}}. Get Pro, or untick {{over}}.',
-    restorePurchase: 'Restore purchase',
-    untickAll: 'Untick them all',
+    untickAll: 'Untick stocks, funds and coins',
     confirm: 'Restore',
     noAnswer:
       'The server did not answer, so the restore may or may not have run. Restoring again is safe: nothing is added twice.',

@@ -13,6 +13,7 @@ import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { RestorePurchase } from '../../components/RestorePurchase';
 import { SectionTitle } from '../../components/SectionTitle';
 import { TransferProgress } from '../../components/TransferProgress';
 import { useAppSelector } from '../../store/hooks';
@@ -39,7 +40,6 @@ export function PreviewPage(props: Props) {
   const rows = preview.holdings;
   const { count, over } = freeLimitOf(preview, tier, leftOut);
   const nothingNew = changesNothing(preview);
-  const openPaywall = () => navigation.navigate('Paywall', { reason: 'limit' });
 
   const tick = (id: string, ticked: boolean) =>
     setLeftOut(
@@ -62,16 +62,15 @@ export function PreviewPage(props: Props) {
   // It stays while the user unticks, so that the list below does not jump.
   const ways = freeLimitOf(preview, tier).over > 0 && (
     <View style={styles.ways}>
-      <Button small label={t('plan.upgrade')} onPress={openPaywall} />
       <Button
-        small
-        variant="secondary"
-        label={t('restore.restorePurchase')}
-        onPress={openPaywall}
+        label={t('plan.upgrade')}
+        onPress={() => navigation.navigate('Paywall', { reason: 'limit' })}
+        style={styles.way}
       />
+      <RestorePurchase style={styles.way} />
       <Button
-        small
-        variant="secondary"
+        variant="quiet"
+        style={styles.way}
         label={t('restore.untickAll')}
         onPress={untickTradables}
         testID="untick-tradables"

@@ -22,10 +22,11 @@ export const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
+  way: { flexGrow: 1 },
   ways: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.sm,
+    gap: space.sm,
     paddingTop: space.sm,
   },
 });

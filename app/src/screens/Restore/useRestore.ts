@@ -29,7 +29,12 @@ export function useRestore() {
   const [failure, setFailure] = useState<string | null>(null);
   const reading = useRef<AbortController | null>(null);
 
-  useEffect(() => () => void file?.release(), [file]);
+  useEffect(
+    () => () => {
+      void file?.release();
+    },
+    [file],
+  );
   useEffect(() => () => reading.current?.abort(), []);
 
   const uploadThen =

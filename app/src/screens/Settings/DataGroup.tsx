@@ -15,7 +15,11 @@ import { DeleteAllForm } from './DeleteAllForm';
 import { ExportReport } from './ExportReport';
 import { Group } from './Group';
 import { styles } from './styles';
-import { useExport } from './useExport';
+import { useExport, type ExportKind } from './useExport';
+
+const deleteAllForm = (close: () => void) => (
+  <DeleteAllForm onClose={() => close()} />
+);
 
 export function DataGroup() {
   const { t } = useTranslation(['settings', 'common']);
@@ -25,12 +29,25 @@ export function DataGroup() {
   const deleting = useAppSelector(selectDeleting);
   const { status, run, cancel } = useExport();
   const [csvOpen, setCsvOpen] = useState(false);
+  const [last, setLast] = useState<ExportKind>('json');
+
+  function start(kind: ExportKind) {
+    setLast(kind);
+    void run(kind);
+  }
+
+  // Below the row that was tapped, since the rest may be off the screen.
+  const report = status && (
+    <View style={styles.status}>
+      <ExportReport status={status} onCancel={cancel} />
+    </View>
+  );
 
   const askToDelete = () =>
     dialog.open({
       title: t('deleteAll.title'),
       message: t('deleteAll.message'),
-      content: close => <DeleteAllForm onClose={() => close()} />,
+      content: deleteAllForm,
     });
 
   return (
@@ -39,9 +56,10 @@ export function DataGroup() {
         chevron
         icon="code-json"
         title={t('data.json')}
-        onPress={() => run('json')}
+        onPress={() => start('json')}
         testID="export-json"
       />
+      {last === 'json' && report}
       <ListRow
         divider
         chevron={!pro}
@@ -78,17 +96,13 @@ export function DataGroup() {
               trailing={
                 <Icon name="tray-arrow-down" color={colors.secondary} />
               }
-              onPress={() => run(part)}
+              onPress={() => start(part)}
               testID={`export-${part}`}
             />
           ))}
         </View>
       )}
-      {status && (
-        <View style={styles.status}>
-          <ExportReport status={status} onCancel={cancel} />
-        </View>
-      )}
+      {last !== 'json' && report}
       <ListRow
         chevron
         divider

@@ -29,7 +29,7 @@ export interface ExportStatus {
   text: string;
 }
 
-type Kind = 'json' | CsvPart;
+export type ExportKind = 'json' | CsvPart;
 
 const phoneCopyOf = (state: RootState) =>
   writePhoneCopy(
@@ -53,7 +53,7 @@ export function useExport() {
   useEffect(() => () => running.current?.abort(), []);
 
   /** Null when the server cannot be reached, or lacks a queued change. */
-  async function fromServer(kind: Kind, signal: AbortSignal) {
+  async function fromServer(kind: ExportKind, signal: AbortSignal) {
     const show = (text: string) =>
       signal.aborted || setStatus({ tone: 'busy', text });
     show(t('export.sending'));
@@ -78,7 +78,7 @@ export function useExport() {
   }
 
   async function outcomeOf(
-    kind: Kind,
+    kind: ExportKind,
     signal: AbortSignal,
   ): Promise<ExportStatus | null> {
     const text = await fromServer(kind, signal);
@@ -110,7 +110,7 @@ export function useExport() {
       : { tone: 'success', text: t('export.done', { name }) };
   }
 
-  async function run(kind: Kind) {
+  async function run(kind: ExportKind) {
     if (running.current) {
       return;
     }
