@@ -12,6 +12,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
 jest.mock('react-native-linear-gradient', () => 'LinearGradient');
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-config', () => ({}));

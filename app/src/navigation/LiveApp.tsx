@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newHomePlace } from '../components/Home';
 import { Overlays } from '../components/Overlays';
+import { Reminders } from '../components/Reminders';
 import { SampleText } from '../components/SampleMark';
 import '../i18n/namespaces';
 import { openAppStore } from '../store/appStore';
@@ -40,6 +41,7 @@ function CurrentFlow({ handover: first }: { handover: Handover }) {
   return status === 'signedIn' || handover.frame ? (
     <SampleText value={sample ? t('sampleData') : null}>
       <MainStack handover={handover} />
+      {status === 'signedIn' && <Reminders />}
     </SampleText>
   ) : null;
 }

@@ -2,19 +2,33 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { TabBar } from '../components/TabBar';
 import type { TabParams } from '../config/routes';
 import { actionFor } from '../hooks/useOpen';
 import { HomeScreen } from '../screens/Home';
+import { useAppSelector } from '../store/hooks';
+import { selectLoaded } from '../store/selectors/portfolio';
 import type { Handover } from './handover';
 import { tabScreens } from './screens';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+const DRAW_AHEAD_MS = 1500;
+
 function LiveTabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
+  const loaded = useAppSelector(selectLoaded);
+  const { preload } = navigation;
+  useEffect(() => {
+    // Drawing a tab takes too long to leave until it is tapped.
+    const timers = (loaded ? tabScreens : []).map(({ name }, at) =>
+      setTimeout(() => preload(name), (at + 1) * DRAW_AHEAD_MS),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [loaded, preload]);
   return (
     <TabBar
       current={state.routeNames[state.index] as keyof TabParams}

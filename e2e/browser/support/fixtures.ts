@@ -19,7 +19,6 @@ export const test = base.extend<
 >({
   server: [
     // Playwright reads a fixture's needs from this pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const server = await startPagesServer();
       await provide(server);
