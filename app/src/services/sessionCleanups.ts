@@ -1,4 +1,5 @@
 import { removeTemporaryFiles } from './files';
+import { deviceReminders } from './reminders/deviceReminders';
 
 /**
  * Work to do whenever a user leaves this device: at sign-out, when the token
@@ -7,4 +8,5 @@ import { removeTemporaryFiles } from './files';
  */
 export const sessionCleanups: (() => Promise<unknown>)[] = [
   removeTemporaryFiles,
+  deviceReminders.forget,
 ];

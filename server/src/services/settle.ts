@@ -1,21 +1,32 @@
 import { dueBookings } from '@pit/core/income/bookings';
+import type { Reminder } from '@pit/core/reminders/reminder';
 import type { User } from '../db/models/accounts';
 import type { Context } from './context';
 import { loadNumbersInput, loadPortfolio } from './portfolio';
+import {
+  dividendReminders,
+  hasMilestoneAhead,
+  raiseMilestone,
+  recordReminders,
+} from './reminders';
 import type { Caller } from './sessions';
 import { dueSnapshots } from './snapshots';
 import { storeChanges, todayOf, withUser } from './users';
 
 /**
  * Brings a user up to today: books the dividends, interest and recurring
- * entries that are due, however long ago, and takes today's snapshot. Call it
- * inside `withUser`.
+ * entries that are due, however long ago, takes today's snapshot and raises
+ * the milestone. Call it inside `withUser`. It gives the reminders that are
+ * due, and records none.
  */
-export async function settleUser(context: Context, user: User): Promise<void> {
+export async function settleUser(
+  context: Context,
+  user: User,
+): Promise<Reminder[]> {
   const today = todayOf(context, user);
   const booksDue = user.settledOn !== today;
   if (!booksDue && user.settledSeq === user.seq) {
-    return;
+    return [];
   }
   // A write books what it causes, so within a day only the snapshot is due.
   const load = booksDue ? loadPortfolio : loadNumbersInput;
@@ -25,14 +36,19 @@ export async function settleUser(context: Context, user: User): Promise<void> {
     payments,
     snapshots: await dueSnapshots(context, user.id, portfolio),
   });
+  const reminders = [
+    ...(await dividendReminders(context, user)),
+    ...(await raiseMilestone(context, user, portfolio)),
+  ];
   const progress = { settledOn: today, settledSeq: user.seq };
   await context.db.models.User.update(progress, { where: { id: user.id } });
   Object.assign(user, progress);
+  return reminders;
 }
 
 export const settle = (context: Context, userId: string): Promise<User> =>
   withUser(context, userId, async user => {
-    await settleUser(context, user);
+    await recordReminders(context, user, await settleUser(context, user));
     return user;
   });
 
@@ -45,3 +61,14 @@ export async function withPaymentsBooked(
     ? caller
     : { ...caller, ...(await settle(context, caller.id)) };
 }
+
+/** Also finds a milestone that only a new rate or price has brought. */
+export const settleReminders = (context: Context, userId: string) =>
+  withUser(context, userId, async user => {
+    const reminders = await settleUser(context, user);
+    if (hasMilestoneAhead(user)) {
+      const portfolio = await loadNumbersInput(context, user);
+      reminders.push(...(await raiseMilestone(context, user, portfolio)));
+    }
+    await recordReminders(context, user, reminders);
+  });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CurrencyList } from '../../components/CurrencyList';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
+import { useFamily } from '../../hooks/useFamily';
 import { formatMoney } from '../../i18n/format';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors/portfolio';
@@ -12,10 +13,11 @@ import { TimeZoneList, zoneLabel } from './TimeZoneList';
 import { useSaveSettings } from './useSaveSettings';
 
 export function GeneralGroup() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'family']);
   const navigation = useNavigation();
   const settings = useAppSelector(selectSettings);
   const save = useSaveSettings();
+  const { totals } = useFamily();
   const [sheet, setSheet] = useState<'currency' | 'zone' | null>(null);
   const { monthlySpending, spendingCurrency } = settings;
   const close = () => setSheet(null);
@@ -64,6 +66,12 @@ export function GeneralGroup() {
         divider
         icon="account-multiple-outline"
         title={t('general.family')}
+        value={
+          totals === undefined
+            ? undefined
+            : t(totals ? 'family:state.linked' : 'family:state.unlinked')
+        }
+        valueTone="secondary"
         onPress={() => navigation.navigate('Family')}
         testID="open-family"
       />

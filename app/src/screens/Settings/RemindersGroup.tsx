@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
+import { usePushPermission } from '../../hooks/usePushPermission';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors/portfolio';
 import { Group } from './Group';
+import { PermissionNotice } from './PermissionNotice';
 import { useSaveSettings } from './useSaveSettings';
 
 const REMINDERS = [
@@ -16,6 +18,7 @@ export function RemindersGroup() {
   const { t } = useTranslation('settings');
   const settings = useAppSelector(selectSettings);
   const save = useSaveSettings();
+  const { allowed, refused, ask } = usePushPermission();
   return (
     <Group title={t('reminders.title')}>
       {REMINDERS.map(({ name, icon }, index) => (
@@ -28,12 +31,20 @@ export function RemindersGroup() {
             <Toggle
               label={t(`reminders.${name}`)}
               value={settings[name]}
-              onChange={on => save({ [name]: on })}
+              onChange={on => {
+                if (on && !allowed) {
+                  ask();
+                }
+                void save({ [name]: on });
+              }}
               testID={name}
             />
           }
         />
       ))}
+      {allowed === false && REMINDERS.some(({ name }) => settings[name]) && (
+        <PermissionNotice refused={refused} onAsk={ask} />
+      )}
     </Group>
   );
 }

@@ -1,0 +1,63 @@
+import { planReminders } from '@pit/core/reminders/plan';
+import { wantsReminder } from '@pit/core/reminders/reminder';
+import { useEffect } from 'react';
+import { useStore } from 'react-redux';
+import { useBackend } from '../../hooks/useBackend';
+import { usePushPermission } from '../../hooks/usePushPermission';
+import {
+  fetchReminders,
+  sendPushToken,
+} from '../../services/backend/notifications';
+import { clock } from '../../services/clock';
+import { deviceReminders } from '../../services/reminders/deviceReminders';
+import { useAppSelector } from '../../store/hooks';
+import { selectNumbers } from '../../store/selectors/numbers';
+import { selectPortfolio } from '../../store/selectors/portfolio';
+import {
+  selectNow,
+  selectOffline,
+  selectUserId,
+} from '../../store/selectors/session';
+import { selectQueueSize } from '../../store/selectors/unsaved';
+import type { RootState } from '../../store/state';
+
+/** Keeps the work away from the launch and from a run of edits. */
+const REST_MS = 1500;
+
+/** Draws nothing. Keeps the device's reminders in step with the numbers. */
+export function Reminders() {
+  const store = useStore<RootState>();
+  const backend = useBackend();
+  const portfolio = useAppSelector(selectPortfolio);
+  const hour = useAppSelector(selectNow);
+  const userId = useAppSelector(selectUserId);
+  const offline = useAppSelector(selectOffline);
+  // A write can bring a milestone only once the server has it.
+  const unsent = useAppSelector(selectQueueSize);
+  const { allowed } = usePushPermission();
+
+  useEffect(() => {
+    const run = async () => {
+      const recorded = offline
+        ? null
+        : await fetchReminders(backend).catch(() => null);
+      const numbers = selectNumbers(store.getState());
+      if (!numbers) {
+        return;
+      }
+      await deviceReminders.deliver({
+        now: clock().getTime(),
+        planned: planReminders(numbers),
+        recorded,
+        wants: ({ kind }) => wantsReminder(numbers.portfolio.settings, kind),
+        sendToken: token => sendPushToken(backend, token),
+        isCurrent: () => selectUserId(store.getState()) === userId,
+      });
+    };
+    // A round that fails is made up for by the next change, or the next hour.
+    const timer = setTimeout(() => run().catch(() => {}), REST_MS);
+    return () => clearTimeout(timer);
+  }, [store, backend, portfolio, hour, userId, offline, unsent, allowed]);
+
+  return null;
+}
