@@ -1,10 +1,10 @@
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import { aiSettings, checkAiSettings } from './ai';
-import { appleSettings } from './apple';
+import { appleSettings, checkAppleSettings } from './apple';
 import { feedSettings } from './feeds';
 import { urlOf } from './kinds';
-import { storeSettings } from './stores';
+import { checkStoreSettings, storeSettings } from './stores';
 
 const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -50,6 +50,8 @@ export class SetupError extends Error {}
 export function readConfig(env: Record<string, string | undefined>): Config {
   const result = settingsSchema
     .superRefine(checkAiSettings)
+    .superRefine(checkAppleSettings)
+    .superRefine(checkStoreSettings)
     .safeParse(
       Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
     );

@@ -20,6 +20,7 @@ import { settle } from '../services/settle';
 
 /** Tables that are about the server or the market, and about no user. */
 const IMPERSONAL = [
+  'apple_nonces',
   'instruments',
   'job_leases',
   'market_claims',

@@ -1,3 +1,4 @@
+import { prepareRevocation } from './apple/signIn';
 import type { Context } from './context';
 import { forgetTries } from './rateLimits';
 import { forgetCode } from './signInCodes';
@@ -14,6 +15,7 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   const { db } = context;
+  const revokeAppleGrant = await prepareRevocation(context, userId);
   await withUser(context, userId, async user => {
     // In one order, or two partners who delete at once could deadlock.
     await db.query(
@@ -26,4 +28,5 @@ export async function deleteAccount(
     await forgetTries(context, [userId, user.email]);
   });
   forgetSummary(context, userId);
+  revokeAppleGrant();
 }

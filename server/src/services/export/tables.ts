@@ -20,7 +20,8 @@ export const RESTORED_TABLES = [
 export const INFORMATIVE_TABLES = {
   purchases: {
     name: 'purchases',
-    columns: 'store, reference, product, expires_at, refunded, checked_at',
+    columns:
+      'store, reference, product, expires_at, renews, refunded, test, checked_at',
   },
   quota_uses: { name: 'quotaUses', columns: 'month, kind' },
   notifications: { name: 'reminders', columns: 'created_at, kind' },
