@@ -1,3 +1,7 @@
 import type { ScreenGroup } from './screenGroup';
 
-export const proScreens: ScreenGroup = {};
+export const proScreens: ScreenGroup = {
+  Paywall: {
+    load: async () => (await import('../../screens/Paywall')).Paywall,
+  },
+};

@@ -1,0 +1,1 @@
+export { RestorePurchase } from './RestorePurchase';
