@@ -30,6 +30,10 @@ interface Props extends Pick<Note, 'text' | 'wordedBy'> {
   children: ReactNode;
 }
 
+/** Keeps a line from ending between a sign and its amount. */
+const signsJoined = (text: string) =>
+  text.replace(/([-+−])(?=[^\sa-z\d])/g, '$1\u2060');
+
 /** A note fills the width, and an answer is a bubble of the chat. */
 function Wording({ kind, text, wordedBy, state, error, children }: Props) {
   const { t } = useTranslation('assistant');
@@ -37,7 +41,7 @@ function Wording({ kind, text, wordedBy, state, error, children }: Props) {
     <View
       style={[styles.bubble, kind === 'notes' ? styles.note : styles.answer]}>
       <Label selectable testID="wording">
-        {text}
+        {signsJoined(text)}
       </Label>
       <View style={styles.wrap}>
         <Chip label={state} />
