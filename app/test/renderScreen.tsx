@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Overlays } from '../src/components/Overlays';
-import { NOW } from './renderLedger';
 import { renderWithStore } from './renderWithStore';
 import type { AppOptions } from './signedInApp';
 
@@ -25,7 +24,7 @@ export async function renderScreen(
       </Stack.Navigator>
       <Overlays />
     </NavigationContainer>,
-    { now: NOW, ...options },
+    { now: '2026-11-18T09:12:00.000Z', ...options },
   );
   await act(async () => {});
   return app;

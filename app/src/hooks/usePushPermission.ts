@@ -14,7 +14,7 @@ export function usePushPermission() {
     onSettled: () => refetch(),
   });
   useEffect(() => {
-    const watching = AppState.addEventListener('change', () => void refetch());
+    const watching = AppState.addEventListener('change', () => refetch());
     return () => watching?.remove();
   }, [refetch]);
   return {

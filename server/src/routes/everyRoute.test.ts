@@ -52,13 +52,11 @@ function callFor(route) {
   };
 }
 
-/** Reading the family's totals renews the owner's row of them. */
+/** Without the family's rows, which a partner's reading and leaving change. */
 async function ownersRows() {
-  const {
-    member_totals: _totals,
-    family_links: _links,
-    ...tables
-  } = await dumpTables(server.context.db);
+  const tables = await dumpTables(server.context.db);
+  delete tables.member_totals;
+  delete tables.family_links;
   return Object.values(tables)
     .flat()
     .filter(row => row.includes(owner.userId));

@@ -18,7 +18,7 @@ import {
   selectOffline,
   selectUserId,
 } from '../../store/selectors/session';
-import { selectQueueSize } from '../../store/selectors/unsaved';
+
 import type { RootState } from '../../store/state';
 
 /** Keeps the work away from the launch and from a run of edits. */
@@ -32,15 +32,16 @@ export function Reminders() {
   const hour = useAppSelector(selectNow);
   const userId = useAppSelector(selectUserId);
   const offline = useAppSelector(selectOffline);
-  // A write can bring a milestone only once the server has it.
-  const unsent = useAppSelector(selectQueueSize);
+  const cursor = useAppSelector(state => state.copy?.cursor);
   const { allowed } = usePushPermission();
 
   useEffect(() => {
     const run = async () => {
-      const recorded = offline
-        ? null
-        : await fetchReminders(backend).catch(() => null);
+      const worthAsking =
+        !offline && cursor && (await deviceReminders.mayHaveNews(cursor));
+      const recorded = worthAsking
+        ? await fetchReminders(backend).catch(() => null)
+        : null;
       const numbers = selectNumbers(store.getState());
       if (!numbers) {
         return;
@@ -49,6 +50,7 @@ export function Reminders() {
         now: clock().getTime(),
         planned: planReminders(numbers),
         recorded,
+        cursor,
         wants: ({ kind }) => wantsReminder(numbers.portfolio.settings, kind),
         sendToken: token => sendPushToken(backend, token),
         isCurrent: () => selectUserId(store.getState()) === userId,
@@ -57,7 +59,7 @@ export function Reminders() {
     // A round that fails is made up for by the next change, or the next hour.
     const timer = setTimeout(() => run().catch(() => {}), REST_MS);
     return () => clearTimeout(timer);
-  }, [store, backend, portfolio, hour, userId, offline, unsent, allowed]);
+  }, [store, backend, portfolio, hour, userId, offline, cursor, allowed]);
 
   return null;
 }

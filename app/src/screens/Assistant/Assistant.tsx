@@ -109,7 +109,7 @@ export function Assistant() {
             text={offline ? t('offline') : saved.error.message}
             action={{
               label: t('common:retry'),
-              onPress: () => void queryClient.invalidateQueries(),
+              onPress: () => queryClient.invalidateQueries(),
             }}
           />
         )}

@@ -26,7 +26,7 @@ export function Family() {
       ? t('notAvailable')
       : error?.message;
   return (
-    <Page gradient title={t('title')} testID="family">
+    <Page gradient={!problem} title={t('title')} testID="family">
       <View style={styles.stack}>
         {problem ? (
           <Notice

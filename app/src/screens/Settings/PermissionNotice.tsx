@@ -20,7 +20,7 @@ export function PermissionNotice({ refused, onAsk }: Props) {
     : open
       ? {
           text: t('blocked'),
-          action: { label: t('openSettings'), onPress: () => void open() },
+          action: { label: t('openSettings'), onPress: open },
         }
       : { text: t('blockedInBrowser') };
   return (

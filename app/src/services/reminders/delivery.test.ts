@@ -94,6 +94,14 @@ it('asks once, when first needed, and catches up when allowed later', async () =
   expect(sendToken.mock.calls).toEqual([['local:recorded']]);
 });
 
+it('has the server asked only after sync has moved on', async () => {
+  const { round, delivery } = device();
+  await round(0, { cursor: 'first' });
+  await round(1, { cursor: 'second', recorded: null });
+  expect(await delivery.mayHaveNews('first')).toBe(false);
+  expect(await delivery.mayHaveNews('second')).toBe(true);
+});
+
 it('leaves nothing after a sign-out, even by a round that was under way', async () => {
   const { round, record, delivery, disk } = device();
   await round(0, { planned: PLANNED });

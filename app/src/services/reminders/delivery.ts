@@ -18,6 +18,8 @@ const logSchema = z.object({
   scheduled: z.record(z.string(), z.number()),
   asked: z.boolean(),
   registered: z.boolean(),
+  /** The sync cursor at which the server's reminders were last read. */
+  readAt: z.string().optional(),
 });
 type Log = z.infer<typeof logSchema>;
 
@@ -27,8 +29,10 @@ const readLog = (text: string | null | undefined) =>
 export interface Round {
   now: number;
   planned: PlannedReminder[];
-  /** What the server has recorded, newest first. Null when it is out of reach. */
+  /** What the server has recorded, newest first. Null when it was not read. */
   recorded: Reminder[] | null;
+  /** The sync cursor from before `recorded` was read. */
+  cursor?: string;
   wants(reminder: Reminder): boolean;
   sendToken(token: string): Promise<unknown>;
   /** False once the user whom this round is for has left. */
@@ -77,7 +81,10 @@ export function createDelivery(push: Push, storage: KeyValueStorage) {
     await edit(log => {
       work = sortOut(log, round);
       held = log.scheduled;
-      return { done: work.done };
+      return {
+        done: work.done,
+        ...(round.recorded && { readAt: round.cursor }),
+      };
     }, first);
     const ahead = allowed ? work.ahead : [];
     for (const [id, at] of Object.entries(held)) {
@@ -97,10 +104,12 @@ export function createDelivery(push: Push, storage: KeyValueStorage) {
     }
   }
 
+  const storedLog = async () => readLog((await storage.getMany([LOG_KEY]))[0]);
+
   async function deliver(round: Round): Promise<void> {
     const whileCurrent = (task: () => Promise<void>) =>
       inTurn(async () => (round.isCurrent() ? task() : undefined));
-    const stored = readLog((await storage.getMany([LOG_KEY]))[0]);
+    const stored = await storedLog();
     if (!stored && !round.recorded) {
       return;
     }
@@ -123,6 +132,9 @@ export function createDelivery(push: Push, storage: KeyValueStorage) {
 
   return {
     deliver,
+    /** Only a change that sync has brought can have caused a reminder. */
+    mayHaveNews: async (cursor: string) =>
+      (await storedLog())?.readAt !== cursor,
     /** Cancels all that is scheduled, and leaves nothing of the user behind. */
     forget: () =>
       inTurn(async () => {

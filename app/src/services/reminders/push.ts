@@ -16,7 +16,14 @@ async function notificationOf(message: Message) {
     id: 'reminders',
     name: i18n.t('reminders:channel'),
   });
-  return { ...message, android: { channelId, pressAction: { id: 'default' } } };
+  return {
+    ...message,
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+    },
+  };
 }
 
 export const push: Push = {
