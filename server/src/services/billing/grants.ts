@@ -77,7 +77,7 @@ export const withUserIfAny = (
     }
   });
 
-/** Applies a change of `BILLING` or `STORE_TESTERS`. Call it at the start. */
+/** Applies a change of `BILLING` or `STORE_TESTERS`. */
 export async function recountFreePurchases(context: Context): Promise<void> {
   const buyers = await context.db.query<{ id: string }>(
     `SELECT DISTINCT user_id AS id FROM purchases WHERE store = 'local' OR test`,
