@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">PassiveIncome</string>
+    <string name="app_name">Passive Income</string>
 </resources>

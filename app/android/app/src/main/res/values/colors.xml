@@ -1,0 +1,4 @@
+<resources>
+    <color name="ink">#252233</color>
+    <color name="page">#F6F7F8</color>
+</resources>
