@@ -4,7 +4,9 @@ import { newHomePlace } from '../components/Home';
 import { Overlays } from '../components/Overlays';
 import { Reminders } from '../components/Reminders';
 import { SampleText } from '../components/SampleMark';
+import { usePurchaseWatch } from '../hooks/useBilling';
 import '../i18n/namespaces';
+import { startCrashReports } from '../services/crashes/crashReports';
 import { openAppStore } from '../store/appStore';
 import { useAppSelector } from '../store/hooks';
 import { selectLoaded, selectSettings } from '../store/selectors/portfolio';
@@ -23,6 +25,7 @@ function CurrentFlow({ handover: first }: { handover: Handover }) {
   const needsOnboarding = useAppSelector(
     state => selectLoaded(state) && !selectSettings(state).baseCurrency,
   );
+  usePurchaseWatch();
   // The launch's frame and tap do not outlive the session that they came from.
   const [handover, setHandover] = useState(first);
   useEffect(() => {
@@ -49,6 +52,7 @@ function CurrentFlow({ handover: first }: { handover: Handover }) {
 /** The whole app but its first frame. */
 export function LiveApp({ handover }: { handover: Handover }) {
   const [store] = useState(openAppStore);
+  useEffect(() => void startCrashReports(), []);
   return (
     <GestureRoot style={styles.page}>
       <StoreProvider store={store}>

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { common } from '../../i18n/en/common';
+import { reportCrash } from '../../services/crashes/crashReports';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { styles } from './styles';
@@ -16,6 +17,10 @@ export class ErrorBoundary extends Component<Props, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError = () => ({ failed: true });
+
+  override componentDidCatch(error: unknown) {
+    void reportCrash(error);
+  }
 
   override render() {
     const { children, onBack } = this.props;

@@ -48,8 +48,5 @@ export const pro = {
   notConfirmed:
     'Your purchase is safe with the store, but our server did not answer. Tap Restore purchase when you are online.',
   ended: 'The store says that this purchase has ended. Try buying again.',
-  apple: {
-    label: 'Sign in with Apple',
-    failed: 'Apple could not sign you in. Try again, or use your email.',
-  },
+  appleFailed: 'Apple could not sign you in. Try again, or use your email.',
 } as const;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Label } from '../../components/Label';
+import { RestorePurchase } from '../../components/RestorePurchase';
 import { useDialog } from '../../hooks/useDialog';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { signOut } from '../../store/actions';
@@ -40,6 +41,7 @@ export function AccountGroup() {
   return (
     <View style={styles.account}>
       <View style={styles.accountButtons}>
+        <RestorePurchase style={styles.accountButton} />
         <Button
           variant="secondary"
           label={t('signOut.label')}

@@ -15,6 +15,7 @@ import { signIn } from '../../store/actions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectEndedBy } from '../../store/selectors/session';
 import { colors } from '../../styles/theme';
+import { AppleSignIn } from './AppleSignIn';
 import { Mark } from './Mark';
 import { styles } from './styles';
 import { useAttempt } from './useAttempt';
@@ -97,6 +98,7 @@ export function EmailStep({ email, onSent }: Props) {
         busy={sending.busy}
         onPress={form.submit}
       />
+      {server?.appleSignIn && <AppleSignIn />}
     </WelcomePage>
   );
 }

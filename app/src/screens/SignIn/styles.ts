@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.ink,
     boxShadow: shadow,
   },
+  apple: { alignSelf: 'stretch', height: 52 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   promise: {
     flexDirection: 'row',

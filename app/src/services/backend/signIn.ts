@@ -1,4 +1,8 @@
 import { serverInfoSchema, sessionSchema } from '@pit/core/schemas/account';
+import {
+  appleNonceSchema,
+  type AppleSignIn,
+} from '@pit/core/schemas/appleSignIn';
 import type { Backend } from './client';
 
 export const fetchServerInfo = (backend: Backend) =>
@@ -31,5 +35,22 @@ export const openDemo = (backend: Backend) =>
     method: 'POST',
     path: '/auth/demo',
     open: true,
+    reply: sessionSchema,
+  });
+
+export const requestAppleNonce = (backend: Backend) =>
+  backend.request({
+    method: 'POST',
+    path: '/auth/apple/nonce',
+    open: true,
+    reply: appleNonceSchema,
+  });
+
+export const verifyApple = (backend: Backend, body: AppleSignIn) =>
+  backend.request({
+    method: 'POST',
+    path: '/auth/apple',
+    open: true,
+    body,
     reply: sessionSchema,
   });

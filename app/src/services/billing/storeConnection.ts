@@ -10,7 +10,7 @@ const thisStore = () => (Platform.OS === 'ios' ? 'app-store' : 'play');
 
 /** The library keeps one connection, and opens it again if it was lost. */
 export async function connect(): Promise<Store> {
-  const store = await import('react-native-iap');
+  const store: Store = require('react-native-iap');
   await store.initConnection();
   return store;
 }

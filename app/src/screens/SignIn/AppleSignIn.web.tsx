@@ -1,0 +1,2 @@
+/** A browser signs in by email. */
+export const AppleSignIn = () => null;
