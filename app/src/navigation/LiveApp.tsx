@@ -52,7 +52,9 @@ function CurrentFlow({ handover: first }: { handover: Handover }) {
 /** The whole app but its first frame. */
 export function LiveApp({ handover }: { handover: Handover }) {
   const [store] = useState(openAppStore);
-  useEffect(() => void startCrashReports(), []);
+  useEffect(() => {
+    void startCrashReports();
+  }, []);
   return (
     <GestureRoot style={styles.page}>
       <StoreProvider store={store}>

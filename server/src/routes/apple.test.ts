@@ -12,7 +12,9 @@ beforeAll(async () => {
     env: { ...apple.env, LOG_LEVEL: 'silent' },
   });
 });
-afterEach(() => void (apple.down = false));
+afterEach(() => {
+  apple.down = false;
+});
 afterAll(() => Promise.all([server.stop(), apple.stop()]));
 
 async function signIn(claims = {}, key?) {

@@ -144,19 +144,19 @@ export function watchPurchases(backend: Backend, onDelivered: () => void) {
   async function catchUp() {
     const store = await connect();
     if (!stopped) {
-      updates ??= store.purchaseUpdatedListener(each => void take(store, each));
+      updates ??= store.purchaseUpdatedListener(each => take(store, each));
       for (const purchase of await unfinishedPurchases(store)) {
         await take(store, purchase);
       }
     }
   }
 
-  const tryNow = () => void catchUp().catch(() => {});
+  const tryNow = () => catchUp().catch(() => {});
   const returns = AppState.addEventListener(
     'change',
     state => state === 'active' && tryNow(),
   );
-  tryNow();
+  void tryNow();
   return () => {
     stopped = true;
     updates?.remove();
