@@ -1,7 +1,7 @@
 // Draws the app's icon at every size that the two phone projects use.
 import fs from 'node:fs';
 import path from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { colors, gradients } from '../app/src/styles/theme';
 
 const app = path.join(import.meta.dirname, '../app');
@@ -32,7 +32,7 @@ const picture = (shapes: string, size: number) =>
       ${shapes}</svg>`),
   );
 
-async function save(file: string, image: sharp.Sharp) {
+async function save(file: string, image: Sharp) {
   fs.mkdirSync(path.dirname(path.join(app, file)), { recursive: true });
   await image.toFile(path.join(app, file));
 }
