@@ -1,0 +1,24 @@
+import type { Plugin } from 'vite';
+import { theme } from './theme.mts';
+
+const { colors, COLUMN_WIDTH, shadow } = theme;
+
+// `contain` makes the body the frame of everything fixed, such as a dialog.
+// A tab that lies behind the current one is hidden, or Tab would reach it.
+const css = `
+html{height:100%;background:${colors.rule};-webkit-text-size-adjust:100%}
+body{height:100%;max-width:${COLUMN_WIDTH}px;margin:0 auto!important;contain:strict;background:${colors.page};box-shadow:${shadow}}
+#root{display:flex;height:100%}
+:focus-visible{outline:2px solid ${colors.ink};outline-offset:-2px}
+*{scrollbar-width:thin}
+[style*="z-index: -1"]>[aria-hidden=true]{visibility:hidden}
+.icon{flex:none;width:1em;height:1em;font-family:Icons;line-height:1}
+.icon::before{content:attr(data-glyph)}
+@media (prefers-reduced-motion:no-preference){.sweep{background-size:200%;animation:sweep 1.2s linear infinite}}
+@keyframes sweep{to{background-position:-200%}}`;
+
+/** The little CSS that React Native's styles cannot express, in the page. */
+export const pageStyle = (): Plugin => ({
+  name: 'page-style',
+  transformIndexHtml: () => [{ tag: 'style', children: css, injectTo: 'head' }],
+});
