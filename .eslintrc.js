@@ -57,12 +57,16 @@ module.exports = {
     ],
   },
   overrides: [
+    // TypeScript checks these, with Node's names.
+    { files: ['*.mts'], rules: { 'no-undef': 'off' } },
+    // The server has no React: `Sequelize.useCLS` is not a hook.
+    { files: ['server/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     {
       files: ['*.ts', '*.tsx'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
     {
-      files: ['*.mjs'],
+      files: ['*.js', '*.mjs', '*.mts'],
       parser: '@typescript-eslint/parser',
       parserOptions: { sourceType: 'module' },
     },

@@ -4,6 +4,7 @@ import { createApp } from './app';
 import { SetupError } from './config/config';
 import { startJobs } from './jobs/scheduler';
 import { openContext, type ContextOptions } from './openContext';
+import { recountFreePurchases } from './services/billing/grants';
 import { recordFeedSetup } from './services/market/setup';
 
 interface ServerOptions extends ContextOptions {
@@ -19,6 +20,7 @@ const GRACE_MS = 10_000;
 export async function startServer(options: ServerOptions) {
   const { context, idle, close } = await openContext(options);
   await recordFeedSetup(context);
+  await recountFreePurchases(context);
   const { HOST, PORT } = context.config;
   const server = createApp(context, options.pagesDir).listen(PORT, HOST);
   try {

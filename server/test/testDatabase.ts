@@ -32,7 +32,9 @@ async function emptyCluster() {
 
 /** The settings of a new, empty database, and how to remove it. */
 export async function createTestDatabase({ embedded = !POSTGRES_URL } = {}) {
-  const env: Record<string, string> = { DATA_DIR: scratchFolder() };
+  const env: { DATA_DIR: string; DATABASE_URL?: string } = {
+    DATA_DIR: scratchFolder(),
+  };
   const name = `pit_${randomUUID().replaceAll('-', '')}`;
   if (embedded) {
     fs.cpSync(await emptyCluster(), path.join(env.DATA_DIR, 'database'), {

@@ -54,7 +54,7 @@ function ratesInUse({ holdings, income, portfolio, currency }: Numbers) {
  * The oldest fetch among the quotes in use, so that it never flatters; without
  * quotes, that of the rates. A symbol that is no longer listed does not count.
  */
-export function refreshedAt(numbers: Numbers): string | null {
+function refreshedAt(numbers: Numbers): string | null {
   const fetches = numbers.holdings.flatMap(({ price, instrument }) =>
     price?.quote && !instrument?.unknown ? price.quote.fetchedAt : [],
   );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requireTogether } from './credentials';
 import { webUrl } from './kinds';
 
 export const aiSettings = {
@@ -26,18 +27,9 @@ export function checkAiSettings(
   context: Pick<z.RefinementCtx, 'addIssue'>,
 ): void {
   for (const prefix of ['AI', 'SPEECH'] as const) {
-    const needed = [`${prefix}_BASE_URL`, `${prefix}_MODEL`] as const;
-    const given = [...needed, `${prefix}_API_KEY` as const].find(
-      name => settings[name],
-    );
-    for (const name of needed) {
-      if (given && !settings[name]) {
-        context.addIssue({
-          code: 'custom',
-          path: [name],
-          message: `is required, because ${given} is set`,
-        });
-      }
-    }
+    requireTogether(
+      [`${prefix}_BASE_URL`, `${prefix}_MODEL`],
+      [`${prefix}_API_KEY`],
+    )(settings, context);
   }
 }

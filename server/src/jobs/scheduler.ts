@@ -9,7 +9,7 @@ import { purchaseJobs } from './purchases';
 import { settleJob } from './settle';
 
 /** In running order: prices come before the snapshots that use them. */
-export const JOBS: Job[] = [
+const JOBS: Job[] = [
   ...marketJobs,
   settleJob,
   ...purchaseJobs,
