@@ -1,9 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { COLUMN_WIDTH, space } from '../../styles/theme';
-import { Label } from '../Label';
-
-/** The mean width of a bold digit or separator, as a share of the font size. */
-const CHARACTER_WIDTH = 0.6;
+import { CHARACTER_WIDTH, Label, useTextScale } from '../Label';
 
 interface Props {
   text: string;
@@ -18,9 +15,9 @@ interface Props {
  * so a new figure moves nothing.
  */
 export function BigAmount({ text, size = 36, share = 1, testID }: Props) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const room = (Math.min(width, COLUMN_WIDTH) - 2 * space.gutter) * share;
-  const wanted = size * Math.min(fontScale, 2);
+  const wanted = size * useTextScale();
   const fontSize = Math.min(wanted, room / (text.length * CHARACTER_WIDTH));
   return (
     <Label

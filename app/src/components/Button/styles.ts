@@ -16,6 +16,7 @@ export const styles = StyleSheet.create({
   small: {
     gap: space.xs,
     minHeight: 36,
+    marginVertical: space.xs,
     paddingHorizontal: 14,
     paddingVertical: space.xs,
     borderRadius: radius.pill,

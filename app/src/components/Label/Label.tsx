@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { colors } from '../../styles/theme';
 import { styles } from './styles';
+import { scaleThatFits, TextScaleLimit } from './textScale';
 
 type Variant =
   'amount' | 'title' | 'heading' | 'subheading' | 'body' | 'small' | 'caption';
@@ -31,9 +33,15 @@ export function Label({
   style,
   ...text
 }: Props) {
+  const limit = useContext(TextScaleLimit);
+  const words = typeof text.children === 'string' ? text.children : '';
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={scaleThatFits(
+        words,
+        styles[variant].fontSize,
+        limit,
+      )}
       {...text}
       style={[
         styles[variant],

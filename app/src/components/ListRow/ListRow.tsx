@@ -4,7 +4,7 @@ import { colors, type Tint } from '../../styles/theme';
 import { Chip } from '../Chip';
 import { Icon, type IconName } from '../Icon';
 import { IconBadge } from '../IconBadge';
-import { Label, type Tone } from '../Label';
+import { Label, useTextScale, type Tone } from '../Label';
 import { Tappable } from '../Tappable';
 import { styles } from './styles';
 
@@ -48,22 +48,25 @@ export function ListRow({
   testID,
 }: Props) {
   const Row = onPress ? Tappable : View;
+  // Large text gets the icon's room, and as many lines as it needs.
+  const large = useTextScale() > 1.5;
   return (
     <Row testID={testID} {...(onPress && { onPress })} style={styles.row}>
       {divider && <View style={styles.divider} />}
       {icon &&
+        !large &&
         (tint ? (
           <IconBadge icon={icon} tint={tint} />
         ) : (
           <Icon name={icon} color={colors[titleTone]} />
         ))}
       <View style={styles.texts}>
-        <View style={styles.main}>
+        <View style={[styles.main, large && styles.wideMain]}>
           <View style={styles.titleLine}>
             <Label
               weight="medium"
               tone={titleTone}
-              numberOfLines={2}
+              numberOfLines={large ? undefined : 2}
               style={styles.title}>
               {title}
             </Label>

@@ -28,7 +28,13 @@ export const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   main: { flexGrow: 1, flexShrink: 1, flexBasis: 96, gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wideMain: { flexBasis: 150 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
   title: { flexShrink: 1, fontSize: 15, lineHeight: 20 },
   values: { maxWidth: '100%', gap: 2 },
 });

@@ -21,5 +21,5 @@ export const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.sm,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

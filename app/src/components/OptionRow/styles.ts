@@ -13,5 +13,5 @@ export const styles = StyleSheet.create({
   },
   chosen: { backgroundColor: tints.green.soft },
   code: { minWidth: 44 },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

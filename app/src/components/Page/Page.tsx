@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../styles/theme';
 import { Gradient } from '../Gradient';
 import { IconButton } from '../IconButton';
-import { Label } from '../Label';
+import { Label, PINNED_TEXT_SCALE } from '../Label';
 import { SampleMark } from '../SampleMark';
 import { styles } from './styles';
 
@@ -59,6 +59,7 @@ export function Page({
             weight="semiBold"
             align="center"
             numberOfLines={2}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
             style={styles.title}>
             {title}
           </Label>

@@ -48,6 +48,7 @@ export function Segmented<Value extends string>({
                 variant={compact ? 'caption' : 'small'}
                 weight={chosen ? 'semiBold' : 'medium'}
                 tone={chosen ? (underline ? 'ink' : 'onInk') : 'secondary'}
+                maxFontSizeMultiplier={1.6}
                 align="center">
                 {option.label}
               </Label>

@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../styles/theme';
 import { IconButton } from '../IconButton';
-import { Label } from '../Label';
+import { Label, PINNED_TEXT_SCALE } from '../Label';
 import { styles } from './styles';
 
 export interface SheetPanelProps {
@@ -51,7 +51,11 @@ export function SheetPanel({
           { paddingBottom: bottom + space.lg },
         ]}>
         <View style={styles.top}>
-          <Label role="heading" variant="title" style={styles.title}>
+          <Label
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+            style={styles.title}>
             {title}
           </Label>
           <IconButton

@@ -17,6 +17,7 @@ export const styles = StyleSheet.create({
   },
   titles: { flexGrow: 1, flexShrink: 1 },
   action: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     alignItems: 'center',

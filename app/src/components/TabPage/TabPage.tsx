@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectOffline } from '../../store/selectors/session';
 import { BigAmount } from '../BigAmount';
-import { Label } from '../Label';
+import { Label, PINNED_TEXT_SCALE, TextScaleLimit } from '../Label';
 import { Notice } from '../Notice';
 import { OfflineBadge } from '../OfflineBadge';
 import { Shimmer } from '../Shimmer';
@@ -32,35 +32,37 @@ export function TabPage({ title, action, figure, children }: Props) {
   return (
     <View style={styles.page}>
       <View style={styles.header}>
-        <TabHeader
-          title={title}
-          action={
-            <>
-              {offline && <OfflineBadge />}
-              {action}
-            </>
-          }>
-          {figure ? (
-            <View style={styles.figures}>
-              <View style={styles.figure}>
-                <Label
-                  variant="small"
-                  weight="medium"
-                  tone="secondaryOnGradient">
-                  {figure.label}
-                </Label>
-                <BigAmount
-                  text={figure.text}
-                  size={28}
-                  testID={figure.testID}
-                />
+        <TextScaleLimit.Provider value={PINNED_TEXT_SCALE}>
+          <TabHeader
+            title={title}
+            action={
+              <>
+                {offline && <OfflineBadge />}
+                {action}
+              </>
+            }>
+            {figure ? (
+              <View style={styles.figures}>
+                <View style={styles.figure}>
+                  <Label
+                    variant="small"
+                    weight="medium"
+                    tone="secondaryOnGradient">
+                    {figure.label}
+                  </Label>
+                  <BigAmount
+                    text={figure.text}
+                    size={28}
+                    testID={figure.testID}
+                  />
+                </View>
+                <View style={styles.aside}>{figure.aside}</View>
               </View>
-              <View style={styles.aside}>{figure.aside}</View>
-            </View>
-          ) : (
-            <Shimmer width="60%" height={54} />
-          )}
-        </TabHeader>
+            ) : (
+              <Shimmer width="60%" height={54} />
+            )}
+          </TabHeader>
+        </TextScaleLimit.Provider>
       </View>
       {figure ? (
         children

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../styles/theme';
 import { Gradient } from '../Gradient';
-import { Label } from '../Label';
+import { Label, PINNED_TEXT_SCALE, useTextScale } from '../Label';
 import { styles } from './styles';
 
 interface Props {
@@ -28,19 +28,25 @@ export function WelcomePage({
   scroll = true,
 }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  // A top that never scrolls away must leave room below it at large text sizes.
+  const compact = useTextScale() > PINNED_TEXT_SCALE && !scroll;
   const content = (
     <>
       <Gradient style={[styles.top, { paddingTop: top + space.xl }]}>
         {lead}
-        <Label role="heading" variant="title" align="center">
+        <Label
+          role="heading"
+          variant={compact ? 'subheading' : 'title'}
+          align="center">
           {title}
         </Label>
-        {body ? (
+        {body && !compact ? (
           <Label
             variant="small"
             weight="medium"
             tone="secondaryOnGradient"
-            align="center">
+            align="center"
+            style={styles.body}>
             {body}
           </Label>
         ) : null}

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,
   },
+  body: { maxWidth: '100%' },
   content: {
     gap: space.lg,
     paddingHorizontal: space.gutter,

@@ -4,8 +4,13 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { Label } from '../../components/Label';
+import {
+  Label,
+  PINNED_TEXT_SCALE,
+  TextScaleLimit,
+} from '../../components/Label';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Segmented } from '../../components/Segmented';
@@ -79,16 +84,18 @@ export function Assistant() {
           onChange={setKind}
           options={KINDS.map(value => ({ value, label: t(`tabs.${value}`) }))}
         />
-        <View style={styles.counters}>
-          {quota &&
-            KINDS.map(each => (
-              <Chip
-                key={each}
-                label={t(`left.${each}`, quota[each])}
-                testID={`${each}-left`}
-              />
-            ))}
-        </View>
+        <TextScaleLimit.Provider value={PINNED_TEXT_SCALE}>
+          <View style={styles.counters}>
+            {quota &&
+              KINDS.map(each => (
+                <Chip
+                  key={each}
+                  label={t(`left.${each}`, quota[each])}
+                  testID={`${each}-left`}
+                />
+              ))}
+          </View>
+        </TextScaleLimit.Provider>
       </View>
       <ScrollView
         key={kind}
@@ -114,7 +121,9 @@ export function Assistant() {
           />
         )}
         {saved.isPending ? (
-          <Shimmer height={160} />
+          <Card>
+            <Shimmer height={160} />
+          </Card>
         ) : asking ? (
           <Chat
             saved={saved.data?.questions ?? []}

@@ -1,4 +1,5 @@
 import { guessInstrument } from '@pit/core/imports/guessInstrument';
+import { normalizeSymbol } from '@pit/core/holdings/symbols';
 import type { Currency } from '@pit/core/money/currencies';
 import { Dec } from '@pit/core/money/decimal';
 import {
@@ -139,7 +140,7 @@ export function inputFrom(
       market,
       symbol,
       // Without a symbol, the symbol's own error is the one to show.
-      name: name.trim() || symbol.trim().toUpperCase() || market,
+      name: name.trim() || normalizeSymbol(market, symbol) || market,
       quantity: typedAmount(values.quantity),
       withholdingPercent: typedAmount(values.withholdingPercent),
     }),

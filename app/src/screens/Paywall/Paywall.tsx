@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { RestorePurchase } from '../../components/RestorePurchase';
@@ -27,7 +28,11 @@ export function Paywall() {
     <Page gradient title={t('title')} testID="paywall">
       <View style={styles.stack}>
         <Benefits title={t(owned ? 'owned' : 'pitch')} detail={detail} />
-        {shop.isPending && owned !== 'lifetime' && <Shimmer height={196} />}
+        {shop.isPending && owned !== 'lifetime' && (
+          <Card>
+            <Shimmer height={164} />
+          </Card>
+        )}
         {shop.error && (
           <Notice
             tone="warning"

@@ -39,7 +39,7 @@ export function FireCard({ fire, netWorth }: { fire: Fire; netWorth: string }) {
         label={t('progress')}
       />
       <Label variant="small" tone="secondary">
-        {t('have', { netWorth })} {t(`status.${fire.status}`)}
+        {`${t('have', { netWorth })} ${t(`status.${fire.status}`)}`}
       </Label>
     </Card>
   );

@@ -12,6 +12,6 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  right: { alignItems: 'flex-end' },
+  right: { marginLeft: 'auto', alignItems: 'flex-end' },
   ends: { marginTop: -space.sm, marginBottom: space.xs },
 });

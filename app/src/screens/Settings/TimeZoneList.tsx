@@ -8,7 +8,9 @@ import { TextField } from '../../components/TextField';
 import { deviceTimeZone } from '../../i18n/locale';
 import { styles } from './styles';
 
-export const zoneLabel = (zone: string) => zone.replace(/_/g, ' ');
+/** The spaces let a long name wrap between its parts. */
+export const zoneLabel = (zone: string) =>
+  zone.replace(/_/g, ' ').replace(/\//g, ' / ');
 
 /** Hermes may not list its zones. There, a full name can still be typed. */
 const knownZones = () =>
@@ -28,7 +30,10 @@ export function TimeZoneList({ value, onChange }: Props) {
   const [zones] = useState(() => [
     ...new Set([value, device, 'UTC', ...knownZones()]),
   ]);
-  const typed = query.trim().replace(/ /g, '_');
+  const typed = query
+    .trim()
+    .replace(/ *\/ */g, '/')
+    .replace(/ /g, '_');
   const matches = zones.filter(zone =>
     zone.toLowerCase().includes(typed.toLowerCase()),
   );

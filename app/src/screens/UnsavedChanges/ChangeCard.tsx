@@ -63,7 +63,8 @@ export function ChangeCard({ change }: { change: NotSaved }) {
           <Side title={t('mine')} facts={mine} testID="mine">
             <Button
               small
-              label={t('keepMine')}
+              label={t('keep')}
+              accessibilityLabel={t('keepMine')}
               onPress={() => choose(keepMine)}
               testID="keep-mine"
             />
@@ -71,7 +72,8 @@ export function ChangeCard({ change }: { change: NotSaved }) {
           <Side title={t('theirs')} facts={theirs} testID="theirs">
             <Button
               small
-              label={t('keepTheirs')}
+              label={t('keep')}
+              accessibilityLabel={t('keepTheirs')}
               onPress={() => choose(discard)}
               testID="keep-theirs"
             />

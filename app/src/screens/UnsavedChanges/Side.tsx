@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Label } from '../../components/Label';
+import { CHARACTER_WIDTH, Label, useTextScale } from '../../components/Label';
 import type { Fact } from './sides';
 import { styles } from './styles';
 
@@ -13,8 +13,12 @@ interface Props {
 
 /** One version of a record. */
 export function Side({ title, facts, children, testID }: Props) {
+  // Two versions stand side by side only while no word or amount would break.
+  const words = facts.flatMap(({ text }) => text.split(' '));
+  const longest = Math.max(12, ...words.map(({ length }) => length));
+  const flexBasis = longest * 16 * CHARACTER_WIDTH * useTextScale();
   return (
-    <View style={styles.side} testID={testID}>
+    <View style={[styles.side, { flexBasis }]} testID={testID}>
       <Label variant="small" weight="semiBold">
         {title}
       </Label>

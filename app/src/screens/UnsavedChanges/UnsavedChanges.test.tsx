@@ -37,7 +37,7 @@ test('a conflict shows only what differs, and the other version can be kept', as
     held(1, { quantity: '20' }),
   );
   expect(screen.getByTestId('mine')).toHaveTextContent(
-    'This deviceQuantity11Keep mine',
+    'This deviceQuantity11Keep this',
   );
   expect(screen.getByTestId('theirs')).toHaveTextContent(/Quantity20/);
 

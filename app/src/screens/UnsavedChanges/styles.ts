@@ -16,7 +16,7 @@ export const styles = StyleSheet.create({
   },
   side: {
     flexGrow: 1,
-    flexBasis: 116,
+    flexShrink: 1,
     gap: space.sm,
     padding: space.md,
     backgroundColor: colors.page,
