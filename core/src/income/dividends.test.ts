@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { TestAccount } from '../../test/account';
 import { paid, shares } from '../../test/inputs';
-import { dividend } from '../../test/market';
+import { dividend, quoteOn } from '../../test/market';
 import { incomeBreakdown } from '../numbers/breakdowns';
 import { addDays } from '../time/calendar';
 import { incomeChart, paymentsByMonth } from './months';
@@ -87,6 +87,42 @@ describe('a dividend', () => {
     account.on('2026-04-01').runJobs();
     account.put(shares('100', { symbol: 'OTHER' }), id);
     expect(account.paidLines).toEqual([]);
+  });
+
+  const stale = {
+    ...quoteOn('2026-04-01', '10'),
+    asOf: '2026-03-12T12:00:00Z',
+  };
+  const june = dividend('2026-06-10', '2026-06-25', '0.6');
+  it.each([
+    ['is unknown', { unknown: true }, [june]],
+    ['has no new price', { quote: stale }, [june]],
+    [
+      'hands on its past',
+      { unknown: true },
+      [dividend('2026-03-11', '2026-03-25', '0.5'), june],
+    ],
+  ])(
+    'stays booked once after a rename, when the old symbol %s',
+    (_, old, dividends) => {
+      const { account, id } = holder();
+      account.on('2026-04-01').runJobs();
+      account.feed(old).put(shares('100', { symbol: 'NEW' }), id);
+      account.on('2026-07-01').feed({ symbol: 'NEW', dividends }).runJobs();
+      expect(account.paidLines).toEqual([
+        '2026-03-25 50.00',
+        '2026-06-25 60.00',
+      ]);
+    },
+  );
+
+  it('gives way after a rename to what the new symbol lists for its time', () => {
+    const { account, id } = holder();
+    account.on('2026-04-01').runJobs();
+    const dividends = [dividend('2026-02-10', '2026-02-25', '0.4')];
+    account.feed({ unknown: true }).feed({ symbol: 'NEW', dividends });
+    account.put(shares('100', { symbol: 'NEW' }), id);
+    expect(account.paidLines).toEqual(['2026-02-25 40.00']);
   });
 
   it('is announced, then listed before the job runs, then estimated', () => {

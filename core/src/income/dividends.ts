@@ -8,7 +8,7 @@ import { causeOf, idOfCause } from './causes';
 
 const REPLACES_WITHIN_DAYS = 10;
 /** A source may move an ex-date after its Payment was booked. */
-const MOVED_WITHIN_DAYS = 5;
+export const MOVED_WITHIN_DAYS = 5;
 
 /** A dividend that a feed gave, now or when its Payment was booked. */
 export interface FeedDividend {

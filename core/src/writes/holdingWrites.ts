@@ -1,10 +1,8 @@
 import { byId } from '../collections';
 import { instrumentOf } from '../holdings/instrument';
 import { withSplits } from '../holdings/splits';
-import { instrumentKeyOf } from '../holdings/symbols';
 import {
   holdingBookings,
-  isAutomatic,
   seriesBookings,
   type BookingTime,
 } from '../income/reconcile';
@@ -15,6 +13,7 @@ import type { Payment } from '../schemas/payment';
 import { earlierOf, laterOf } from '../time/calendar';
 import { typedDay } from './checks';
 import { nextHolding } from './nextHolding';
+import { dividendsOfOldSymbol } from './symbolChange';
 import type { WorkingLedger } from './workingLedger';
 
 export interface WriteContext {
@@ -46,12 +45,12 @@ export function putHolding(
   const { ledger, market, time } = context;
   const stored = ledger.holdings.get(id);
   const holding = nextHolding(id, stored, input, market, time);
-  const sameInstrument =
-    !stored || instrumentKeyOf(stored) === instrumentKeyOf(holding);
-  const ofOldSymbol = (sameInstrument ? [] : ledger.payments.under(id))
-    .filter(paid => paid.kind === 'dividend' && isAutomatic(paid))
-    .filter(paid => !paid.deletedAt)
-    .map(paid => revised(paid, time.at, { deletedAt: time.at }));
+  const ofOldSymbol = dividendsOfOldSymbol(
+    stored ?? holding,
+    holding,
+    ledger.payments.under(id),
+    market,
+  ).map(paid => revised(paid, time.at, { deletedAt: time.at }));
   return {
     holdings: [holding],
     payments: rebooked(context, holding, ofOldSymbol),
