@@ -3,6 +3,7 @@ import { unitOf } from './currencies';
 
 /** Lower case, with no accents, punctuation, remarks in brackets or currency. */
 export const plainHeading = (heading: string): string =>
+  heading &&
   heading
     .slice(0, 80)
     .normalize('NFKD')

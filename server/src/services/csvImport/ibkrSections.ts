@@ -1,5 +1,6 @@
 import { entriesOf } from '@pit/core/collections';
 import { Refusal } from '@pit/core/refusal';
+import { headingCounter } from './bounds';
 import { plainHeading } from './headings';
 import type { FileRecord } from './records';
 
@@ -111,10 +112,14 @@ export function readSections(records: FileRecord[]): Sections {
     instruments: [],
   };
   const headers = new Map<string, Header>();
+  const count = headingCounter();
   for (const { line, cells: all } of records) {
     const [title = '', kindCell, ...cells] = all;
     const name = sectionCalled(title);
     const kind = rowKindCalled(kindCell);
+    if (kind === 'header' || !kind) {
+      count(all);
+    }
     if (kind === 'header') {
       headers.set(name ?? title, cells.map(columnCalled));
     } else if (kind === 'data') {

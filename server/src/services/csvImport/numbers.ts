@@ -27,6 +27,7 @@ function partsOf(cell: string) {
 }
 
 export const isNumber = (cell: string): boolean =>
+  /\p{N}/u.test(cell) &&
   readTypedNumber(partsOf(cell)?.digits ?? '').status !== 'invalid';
 
 /** The decimal mark that these cells prove, unless they prove both or neither. */

@@ -5,6 +5,7 @@ import type {
   CsvLayout,
   CsvOptions,
 } from '@pit/core/schemas/csvImport';
+import { refusePast } from './bounds';
 import { cellReader, type Cells } from './cells';
 import { unitOf } from './currencies';
 import { exportRow } from './exportRow';
@@ -111,6 +112,10 @@ export function readPositionList(records: FileRecord[], options: CsvOptions) {
   if (records.length > MAX_ROWS) {
     throw tooManyHoldings();
   }
+  refusePast(
+    'filled cells',
+    records.reduce((sum, { cells }) => sum + cells.filter(Boolean).length, 0),
+  );
   const tables = findTables(records);
   const histories = new Set(tables.filter(isHistory));
   const lists = tables.filter(table => !histories.has(table));

@@ -1,9 +1,9 @@
-import { LIMITS } from '@pit/core/limits';
 import { Refusal } from '@pit/core/refusal';
 import type { CsvOptions } from '@pit/core/schemas/csvImport';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import { BOUNDS, refusePast } from './bounds';
 
 /** A row of the file that is not empty. */
 export interface FileRecord {
@@ -11,14 +11,12 @@ export interface FileRecord {
   cells: string[];
 }
 
-/** A statement lists trades and accruals beside what is imported. */
-const MAX_RECORDS = 2 * LIMITS.payments;
-const MAX_COLUMNS = 500;
 /** Nothing that is imported is nearly as long. */
 const MAX_CELL_CHARACTERS = 1000;
 
 /** Detection would hold up the server for seconds on a whole large file. */
 const SAMPLE_BYTES = 2 ** 20;
+const SEPARATOR_SAMPLE = 2 ** 16;
 
 const SAVE_AS_CSV = 'Save it as CSV and upload that file.';
 
@@ -45,7 +43,37 @@ function refuseOtherFiles(text: string): void {
 /** Takes off what keeps a spreadsheet from reading a cell as a number or formula. */
 function unguarded(cell: string): string {
   const text = cell.slice(0, MAX_CELL_CHARACTERS).trim();
-  return (/^="(.*)"$/s.exec(text)?.[1] ?? text.replace(/^'/, '')).trim();
+  return text[0] === '=' || text[0] === "'"
+    ? (/^="(.*)"$/s.exec(text)?.[1] ?? text.replace(/^'/, '')).trim()
+    : text;
+}
+
+function countOf(mark: string, text: string): number {
+  const code = mark.charCodeAt(0);
+  let count = 0;
+  for (let index = 0; index < text.length; index++) {
+    count += Number(text.charCodeAt(index) === code);
+  }
+  return count;
+}
+
+function splitCells(text: string, chosen: string | undefined) {
+  const lines = text.split(/\r\n?|\n/, BOUNDS.rows + 1);
+  refusePast('rows', lines.length);
+  lines.forEach(line => refusePast('characters in a row', line.length));
+  const whole = lines.join('\n');
+  // Papa Parse is pinned: 5.7 takes decimal commas for the separator.
+  const { delimiter } = Papa.parse(whole.slice(0, SEPARATOR_SAMPLE), {
+    delimiter: chosen,
+    delimitersToGuess: ['\t', ';', '|', ','],
+    newline: '\n',
+    preview: 1,
+  }).meta;
+  refusePast('cells', countOf(delimiter, whole));
+  refusePast('quotation marks', countOf('"', whole));
+  const parsed = Papa.parse<string[]>(whole, { delimiter, newline: '\n' });
+  parsed.data.forEach(cells => refusePast('columns', cells.length));
+  return parsed;
 }
 
 export function readRecordsOf(bytes: Buffer, options: CsvOptions) {
@@ -60,21 +88,7 @@ export function readRecordsOf(bytes: Buffer, options: CsvOptions) {
   }
   const text = iconv.decode(bytes, encoding);
   refuseOtherFiles(text);
-  // Papa Parse is pinned: 5.7 takes decimal commas for the separator.
-  const { data, errors, meta } = Papa.parse<string[]>(
-    text.replace(/\r\n?/g, '\n'),
-    {
-      delimiter: options.delimiter,
-      delimitersToGuess: ['\t', ';', '|', ','],
-      preview: MAX_RECORDS,
-    },
-  );
-  if (meta.truncated || data.some(cells => cells.length > MAX_COLUMNS)) {
-    throw new Refusal(
-      'too_large',
-      `The file has more than ${MAX_RECORDS.toLocaleString('en')} rows or ${MAX_COLUMNS} columns.`,
-    );
-  }
+  const { data, errors } = splitCells(text, options.delimiter);
   const broken = errors.find(error => error.type === 'Quotes');
   if (broken) {
     throw new Refusal(

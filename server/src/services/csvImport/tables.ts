@@ -1,4 +1,5 @@
 import type { ColumnMapping } from '@pit/core/schemas/csvImport';
+import { headingCounter } from './bounds';
 import { unitOf } from './currencies';
 import { isUsable, mapHeadings, plainHeading } from './headings';
 import { isNumber } from './numbers';
@@ -23,12 +24,16 @@ const ACTION_HEADING =
 const hasHistoryHeading = (headings: string[]) =>
   headings.some(heading => HISTORY_HEADING.test(plainHeading(heading)));
 
-function isHeadingRow({ cells }: FileRecord): boolean {
-  return (
-    cells.filter(Boolean).length > 1 &&
-    !cells.some(isNumber) &&
-    (isUsable(mapHeadings(cells)) || hasHistoryHeading(cells))
-  );
+function isHeadingRow(
+  { cells }: FileRecord,
+  count: ReturnType<typeof headingCounter>,
+): boolean {
+  const filled = cells.filter(Boolean);
+  if (filled.length < 2 || filled.some(isNumber)) {
+    return false;
+  }
+  count(filled);
+  return isUsable(mapHeadings(filled)) || hasHistoryHeading(filled);
 }
 
 /** With no heading that is known, the table starts at the first full row. */
@@ -52,8 +57,9 @@ function unknownTable(records: FileRecord[]): Table {
 /** What stands above the first heading row is a title. */
 export function findTables(records: FileRecord[]): Table[] {
   const tables: Table[] = [];
+  const count = headingCounter();
   for (const record of records) {
-    if (isHeadingRow(record)) {
+    if (isHeadingRow(record, count)) {
       tables.push({ line: record.line, headings: record.cells, body: [] });
     } else {
       tables.at(-1)?.body.push(record);
