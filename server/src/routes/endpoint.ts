@@ -49,7 +49,11 @@ export interface Endpoint extends Description<
   serve(context: Context): RequestHandler;
 }
 
-const readJson = express.json({ limit: '100kb' });
+const limit = '100kb';
+/** Another site's page cannot send this media type to an open call. */
+const readDeclaredJson = express.json({ limit });
+/** A body that went unread would pass for an empty one. */
+const readAnyAsJson = express.json({ limit, type: () => true });
 
 /** `handle` gives the JSON reply, or writes to `response` itself. */
 export function endpoint<
@@ -62,6 +66,7 @@ export function endpoint<
   handle: (call: Call<Params, Query, Body, Open>) => unknown,
 ): Endpoint {
   const { open, params, query, body } = description;
+  const readJson = open ? readDeclaredJson : readAnyAsJson;
   const readBody = description.readBody ?? (body && readJson);
 
   const serve =

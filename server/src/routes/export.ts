@@ -11,8 +11,9 @@ import {
 import { LIMITS } from '@pit/core/limits';
 import * as field from '@pit/core/schemas/fields';
 import { parseInput } from '@pit/core/schemas/parse';
-import express, { type Request, type RequestHandler } from 'express';
+import express, { type Request } from 'express';
 import { z } from 'zod';
+import { withSharedRoom } from '../middleware/sharedRoom';
 import { readUpload, uploadOf } from '../middleware/upload';
 import { exportCsv } from '../services/export/exportCsv';
 import { exportJson } from '../services/export/exportJson';
@@ -43,12 +44,13 @@ const formSchema = z.object({
 /** The export is the body itself, or the `file` of a form. */
 const takesExport = {
   method: 'post',
-  readBody: ((request, response, next) =>
+  readBody: withSharedRoom(LIMITS.restoreBytes, (request, response, next) =>
     (request.is('multipart') ? readForm : readWholeBody)(
       request,
       response,
       next,
-    )) as RequestHandler,
+    ),
+  ),
   accepts: {
     'application/json': exportFileSchema,
     'multipart/form-data': formSchema.extend({

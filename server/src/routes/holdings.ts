@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { listHoldings } from '../services/listings';
 import { applyWrite } from '../services/writes';
 import { endpoint } from './endpoint';
-import { idParams, stampQuery } from './stamps';
+import { idParams, stamped, stampQuery, wholeRecord } from './stamps';
 
 const reply = writeReplySchema.pick({ holding: true, appliedRevision: true });
 
@@ -32,21 +32,14 @@ export const holdingsEndpoints = [
       path: '/holdings/:id',
       summary: 'Add or replace a holding',
       params: idParams,
-      body: holdingInputSchema.safeExtend(field.writeStamp),
+      body: wholeRecord(holdingInputSchema.safeExtend(field.writeStamp)),
       reply,
     },
-    ({
-      context,
-      caller,
-      params,
-      body: { mutationId, baseRevision, ...input },
-    }) =>
+    ({ context, caller, params, body }) =>
       applyWrite(context, caller.id, {
         op: 'putHolding',
         id: params.id,
-        mutationId,
-        baseRevision,
-        input,
+        ...stamped(body),
       }),
   ),
   endpoint(

@@ -10,7 +10,7 @@ import { listPayments } from '../services/listings';
 import { withPaymentsBooked } from '../services/settle';
 import { applyWrite } from '../services/writes';
 import { endpoint } from './endpoint';
-import { idParams, stampQuery } from './stamps';
+import { idParams, stamped, stampQuery, wholeRecord } from './stamps';
 
 const reply = writeReplySchema.omit({ holding: true, settings: true });
 
@@ -45,21 +45,14 @@ export const paymentsEndpoints = [
       path: '/payments/:id',
       summary: 'Add or replace a Payment, or a series with `recurring`',
       params: idParams,
-      body: paymentInputSchema.safeExtend(field.writeStamp),
+      body: wholeRecord(paymentInputSchema.safeExtend(field.writeStamp)),
       reply,
     },
-    ({
-      context,
-      caller,
-      params,
-      body: { mutationId, baseRevision, ...input },
-    }) =>
+    ({ context, caller, params, body }) =>
       applyWrite(context, caller.id, {
         op: 'putPayment',
         id: params.id,
-        mutationId,
-        baseRevision,
-        input,
+        ...stamped(body),
       }),
   ),
   endpoint(

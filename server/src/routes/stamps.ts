@@ -12,3 +12,21 @@ export const stampQuery = z.object({
     .transform(Number)
     .optional(),
 });
+
+const withoutNulls = (body: unknown) =>
+  Object.fromEntries(
+    Object.entries(body ?? {}).filter(([, value]) => value !== null),
+  );
+
+/** The body of a PUT. It carries the whole record, so null means left out. */
+export const wholeRecord = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess(withoutNulls, schema);
+
+/** A body as a write takes it: the stamp apart from the input. */
+export const stamped = <
+  Body extends z.output<z.ZodObject<typeof field.writeStamp>>,
+>({
+  mutationId,
+  baseRevision,
+  ...input
+}: Body) => ({ mutationId, baseRevision, input });
