@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
 import { ecKeys, pemOf, rsaKeys, startLoopback } from './standInParts';
 
-/** A STAND-IN for Apple's sign-in service. A code is the subject it stands for. */
+/** A STAND-IN for Apple's sign-in service. A code is its subject, and works once. */
 export async function startAppleStandIn() {
   const host = await startLoopback();
   const [apple, team] = [rsaKeys(), ecKeys()];
@@ -16,25 +16,52 @@ export async function startAppleStandIn() {
     })
       .setProtectedHeader({ alg: 'RS256', kid: 'one' })
       .sign(key);
-  const checkSecret = async ({ body }, _response, next) => {
-    await jwtVerify(body.client_secret, team.publicKey, {
+  const spentCodes = new Set<string>();
+  /** Apple answers 400 with an OAuth error code. */
+  const refuseIf =
+    (error: string, isWrong) =>
+    async ({ body }, response, next) =>
+      (await isWrong(body)) ? response.status(400).json({ error }) : next();
+  const checkSecret = refuseIf('invalid_client', body =>
+    jwtVerify(body.client_secret, team.publicKey, {
+      algorithms: ['ES256'],
       issuer: 'TEAM',
-      subject: body.client_id,
+      subject: 'app.example',
       audience: host.url,
-    });
-    next();
-  };
+      requiredClaims: ['iat', 'exp'],
+    }).then(
+      ({ payload, protectedHeader }) =>
+        protectedHeader.kid !== 'KEY' || payload.sub !== body.client_id,
+      () => true,
+    ),
+  );
+  const checkGrant = [
+    refuseIf(
+      'unsupported_grant_type',
+      body => body.grant_type !== 'authorization_code',
+    ),
+    refuseIf('invalid_grant', body => spentCodes.has(body.code)),
+  ];
   host.app
     .get('/auth/keys', (_request, response) =>
       response.json({
         keys: [{ ...apple.publicKey.export({ format: 'jwk' }), kid: 'one' }],
       }),
     )
-    .post('/auth/token', checkSecret, async ({ body }, response) =>
-      response.json({
-        refresh_token: `refresh-${body.code}`,
-        id_token: await sign({ sub: body.code }),
-      }),
+    .post(
+      '/auth/token',
+      checkSecret,
+      checkGrant,
+      async ({ body }, response) => {
+        spentCodes.add(body.code);
+        response.json({
+          access_token: `access-${body.code}`,
+          token_type: 'Bearer',
+          expires_in: 3600,
+          refresh_token: `refresh-${body.code}`,
+          id_token: await sign({ sub: body.code }),
+        });
+      },
     )
     .post('/auth/revoke', checkSecret, ({ body }, response) => {
       revoked.push(body.token);

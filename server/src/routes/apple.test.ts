@@ -55,6 +55,16 @@ it('takes a nonce once', async () => {
   expect([status, again.status]).toEqual([200, 401]);
 });
 
+it('keeps the refresh token when Apple refuses a later code', async () => {
+  await signIn({ sub: 'twice' });
+  const { body } = await signIn({ sub: 'twice' });
+  await server
+    .withToken(body.token)
+    .ok('DELETE', '/account', { confirm: 'DELETE' });
+  await server.idle();
+  expect(apple.revoked).toContain('refresh-twice');
+});
+
 it.each([false, true])(
   'deletes the account, with Apple down: %s',
   async down => {
