@@ -2,7 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { TabBar } from '../components/TabBar';
@@ -48,7 +48,7 @@ const guarded = ({ children }: { children: React.ReactNode }) => (
   <ErrorBoundary>{children}</ErrorBoundary>
 );
 
-export function Tabs({ handover }: { handover: Handover }) {
+export const Tabs = memo(({ handover }: { handover: Handover }) => {
   return (
     <Tab.Navigator
       tabBar={tabBar}
@@ -62,4 +62,4 @@ export function Tabs({ handover }: { handover: Handover }) {
       ))}
     </Tab.Navigator>
   );
-}
+});

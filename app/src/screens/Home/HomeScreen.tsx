@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Home, type HomePlace } from '../../components/Home';
 import { HomeCards } from '../../components/HomeCards';
 import { useOpen } from '../../hooks/useOpen';
@@ -15,7 +16,7 @@ interface Props {
   place: HomePlace;
 }
 
-export function HomeScreen({ frame, place }: Props) {
+export const HomeScreen = memo(({ frame, place }: Props) => {
   const userId = useAppSelector(selectUserId);
   const stored =
     frame && (userId ?? frame.userId) === frame.userId ? frame.words : null;
@@ -33,4 +34,4 @@ export function HomeScreen({ frame, place }: Props) {
       <HomeCards {...shared} alerts={alerts} />
     </Home>
   );
-}
+});
