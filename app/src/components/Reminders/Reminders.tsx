@@ -1,3 +1,4 @@
+import { milestonesReached } from '@pit/core/numbers/milestones';
 import { planReminders } from '@pit/core/reminders/plan';
 import { wantsReminder } from '@pit/core/reminders/reminder';
 import { useEffect } from 'react';
@@ -24,6 +25,16 @@ import type { RootState } from '../../store/state';
 /** Keeps the work away from the launch and from a run of edits. */
 const REST_MS = 1500;
 
+/**
+ * Moves when the server may have a new reminder. The cursor's last part is left
+ * out, since anybody's prices move it; the user's own matter only as a milestone.
+ */
+function newsMark(state: RootState) {
+  const numbers = selectNumbers(state);
+  const own = state.copy?.cursor.replace(/\.\d+$/, '');
+  return numbers ? `${own} ${milestonesReached(numbers).length}` : undefined;
+}
+
 /** Draws nothing. Keeps the device's reminders in step with the numbers. */
 export function Reminders() {
   const store = useStore<RootState>();
@@ -37,8 +48,9 @@ export function Reminders() {
 
   useEffect(() => {
     const run = async () => {
+      const mark = newsMark(store.getState());
       const worthAsking =
-        !offline && cursor && (await deviceReminders.mayHaveNews(cursor));
+        !offline && mark && (await deviceReminders.mayHaveNews(mark));
       const recorded = worthAsking
         ? await fetchReminders(backend).catch(() => null)
         : null;
@@ -50,7 +62,7 @@ export function Reminders() {
         now: clock().getTime(),
         planned: planReminders(numbers),
         recorded,
-        cursor,
+        mark,
         wants: ({ kind }) => wantsReminder(numbers.portfolio.settings, kind),
         sendToken: token => sendPushToken(backend, token),
         isCurrent: () => selectUserId(store.getState()) === userId,

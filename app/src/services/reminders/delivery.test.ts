@@ -96,8 +96,8 @@ it('asks once, when first needed, and catches up when allowed later', async () =
 
 it('has the server asked only after sync has moved on', async () => {
   const { round, delivery } = device();
-  await round(0, { cursor: 'first' });
-  await round(1, { cursor: 'second', recorded: null });
+  await round(0, { mark: 'first' });
+  await round(1, { mark: 'second', recorded: null });
   expect(await delivery.mayHaveNews('first')).toBe(false);
   expect(await delivery.mayHaveNews('second')).toBe(true);
 });

@@ -18,7 +18,7 @@ const logSchema = z.object({
   scheduled: z.record(z.string(), z.number()),
   asked: z.boolean(),
   registered: z.boolean(),
-  /** The sync cursor at which the server's reminders were last read. */
+  /** The mark at which the server's reminders were last read. */
   readAt: z.string().optional(),
 });
 type Log = z.infer<typeof logSchema>;
@@ -31,8 +31,8 @@ export interface Round {
   planned: PlannedReminder[];
   /** What the server has recorded, newest first. Null when it was not read. */
   recorded: Reminder[] | null;
-  /** The sync cursor from before `recorded` was read. */
-  cursor?: string;
+  /** How far sync had come before `recorded` was read. */
+  mark?: string;
   wants(reminder: Reminder): boolean;
   sendToken(token: string): Promise<unknown>;
   /** False once the user whom this round is for has left. */
@@ -83,7 +83,7 @@ export function createDelivery(push: Push, storage: KeyValueStorage) {
       held = log.scheduled;
       return {
         done: work.done,
-        ...(round.recorded && { readAt: round.cursor }),
+        ...(round.recorded && { readAt: round.mark }),
       };
     }, first);
     const ahead = allowed ? work.ahead : [];
@@ -133,8 +133,7 @@ export function createDelivery(push: Push, storage: KeyValueStorage) {
   return {
     deliver,
     /** Only a change that sync has brought can have caused a reminder. */
-    mayHaveNews: async (cursor: string) =>
-      (await storedLog())?.readAt !== cursor,
+    mayHaveNews: async (mark: string) => (await storedLog())?.readAt !== mark,
     /** Cancels all that is scheduled, and leaves nothing of the user behind. */
     forget: () =>
       inTurn(async () => {
