@@ -34,8 +34,9 @@ export default defineConfig({
     rolldownOptions: {
       // React Native packages publish JSX in `.js` files.
       moduleTypes: { '.js': 'jsx' },
-      // Their 'use client' lines mean nothing without server components.
-      checks: { moduleLevelDirective: false },
+      // Their 'use client' lines mean nothing without server components, and
+      // notes on build time mean nothing to whoever starts the server.
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },
 });
