@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { colors } from '../../styles/theme';
 import { Icon, type IconName } from '../Icon';
 import { Label, type Tone } from '../Label';
@@ -10,6 +10,7 @@ interface Props {
   /** A small grey tag, or a larger pill for the gradient, clear or white. */
   variant?: 'tag' | 'onGradient' | 'white';
   tone?: Tone;
+  style?: ViewStyle;
   testID?: string;
 }
 
@@ -18,11 +19,12 @@ export function Chip({
   icon,
   variant = 'tag',
   tone = variant === 'tag' ? 'secondary' : 'ink',
+  style,
   testID,
 }: Props) {
   const tag = variant === 'tag';
   return (
-    <View testID={testID} style={[styles.chip, styles[variant]]}>
+    <View testID={testID} style={[styles.chip, styles[variant], style]}>
       {icon && <Icon name={icon} size={tag ? 12 : 16} color={colors[tone]} />}
       <Label
         variant="caption"

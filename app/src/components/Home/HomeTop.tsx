@@ -77,6 +77,7 @@ export function HomeTop({
             tone="warning"
             icon="alert-outline"
             label={incomplete}
+            style={styles.statusChip}
           />
         ) : change ? (
           <Chip
@@ -85,6 +86,7 @@ export function HomeTop({
             tone={change.falling ? 'danger' : 'gain'}
             icon={change.falling ? 'trending-down' : 'trending-up'}
             label={change.text}
+            style={styles.statusChip}
           />
         ) : null}
         {offline && words.empty ? (

@@ -24,6 +24,7 @@ export const styles = StyleSheet.create({
     marginTop: -space.xs,
     marginBottom: -space.sm,
   },
+  statusChip: { marginVertical: 7 },
   pair: { flexDirection: 'row', gap: space.md },
   stacked: { flexDirection: 'column' },
   half: { flex: 1 },
