@@ -1,6 +1,6 @@
 import { deposit, rent } from '../../server/test/holdings';
 import { expect, test } from './support/fixtures';
-import { cutOffApi, openTab } from './support/signIn';
+import { cutOffApi, openTab, loadAllScreens } from './support/signIn';
 
 const NUMBERS = '€12,000.00 €830.00 55.3%';
 
@@ -95,9 +95,7 @@ test('an open page keeps all its screens when the connection goes', async ({
   page,
   context,
 }) => {
-  const lastScreen = page.waitForResponse('**/assets/SignIn-*.js');
-  await page.reload();
-  await (await lastScreen).finished();
+  await loadAllScreens(page);
   await context.setOffline(true);
   await openTab(page, 'Holdings');
   await expect(page.getByTestId('holding-row')).toContainText('Fixed deposit');

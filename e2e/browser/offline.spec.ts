@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { cash, deposit } from '../../server/test/holdings';
 import { expect, test } from './support/fixtures';
 import { addHolding, holdingRow } from './support/ledger';
-import { cutOffApi, openTab } from './support/signIn';
+import { cutOffApi, openTab, loadAllScreens } from './support/signIn';
 
 const WALLET = { type: 'cash', name: 'Wallet', amount: '250' } as const;
 
@@ -123,8 +123,7 @@ test('with the connection lost a holding can be added, and both sides’ changes
 }) => {
   const user = await server.newUser();
   await openAs(user);
-  // The other screens' scripts load in the background.
-  await page.waitForLoadState('networkidle');
+  await loadAllScreens(page);
   await context.setOffline(true);
   await expect(badge(page)).toBeVisible();
   await user.addHolding(cash('75'));

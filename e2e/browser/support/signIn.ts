@@ -29,3 +29,13 @@ export const openTab = (
 /** The page is still served, but the API does not answer. */
 export const cutOffApi = (page: Page) =>
   page.route('**/api/**', route => route.abort());
+
+/** Reloads, and waits for the last of the scripts that load in the background. */
+export async function loadAllScreens(page: Page) {
+  // Leaving first keeps a response to the page before from being counted.
+  const address = page.url();
+  await page.goto('about:blank');
+  const lastScreen = page.waitForResponse('**/assets/SignIn-*.js');
+  await page.goto(address);
+  await (await lastScreen).finished();
+}
