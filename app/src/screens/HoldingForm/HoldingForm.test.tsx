@@ -186,3 +186,16 @@ test('leaving asks only once something is typed', async () => {
   await back();
   expect(app.route()).toBe('Start');
 });
+
+test('text in the symbol search outlives a change of type, and leaving asks first', async () => {
+  const app = await renderLedger('HoldingForm', { market: usMarket() });
+  await fill({ 'symbol-search': 'Acme' });
+  await tap('type-cash');
+  await tap('type-stock');
+  expect(screen.getByTestId('symbol-search')).toHaveDisplayValue('Acme');
+
+  await press(screen.getByLabelText('Back'));
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+  await tap('dialog-cancel');
+  expect(app.route()).toBe('HoldingForm');
+});

@@ -20,7 +20,7 @@ import { marketsFor } from './values';
 /** The instrument: found by search, or typed where no search can answer. */
 export function SymbolFields({ form, lookup, stored }: HoldingEditor) {
   const { t } = useTranslation('holdings');
-  const { type, market, symbol, name } = form.values;
+  const { type, market, search, symbol, name } = form.values;
   const offline = useAppSelector(selectOffline);
   const { quotedMarkets } = useAppSelector(selectMarket);
   const entry = quotedMarkets.length > 0 && !offline ? 'search' : 'byHand';
@@ -44,10 +44,12 @@ export function SymbolFields({ form, lookup, stored }: HoldingEditor) {
   if (step === 'search') {
     return (
       <SymbolSearch
+        text={search}
+        onChange={form.field('search').onChange}
         missing={Boolean(form.field('symbol').error)}
         onChoose={choose}
-        onByHand={typed => {
-          form.change({ symbol: typed });
+        onByHand={() => {
+          form.change({ symbol: search.trim(), search: '' });
           setStep('byHand');
         }}
       />

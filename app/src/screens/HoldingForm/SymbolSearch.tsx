@@ -1,5 +1,4 @@
 import type { SearchHit } from '@pit/core/schemas/market';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,15 +12,23 @@ import { styles } from './styles';
 const SHOWN_HITS = 8;
 
 interface Props {
+  text: string;
+  onChange(text: string): void;
   /** Save was tapped with nothing chosen. */
   missing: boolean;
   onChoose(hit: SearchHit): void;
-  onByHand(typed: string): void;
+  onByHand(): void;
 }
 
-export function SymbolSearch({ missing, onChoose, onByHand }: Props) {
+export function SymbolSearch({
+  text,
+  onChange,
+  missing,
+  onChoose,
+  onByHand,
+}: Props) {
   const { t } = useTranslation('holdings');
-  const [text, setText] = useState('');
+
   const { status, results } = useSymbolSearch(text);
   const fruitless =
     status !== 'idle' && status !== 'searching' && results.length === 0;
@@ -32,7 +39,7 @@ export function SymbolSearch({ missing, onChoose, onByHand }: Props) {
         label={t('form.search.label')}
         placeholder={t('form.search.example')}
         value={text}
-        onChange={setText}
+        onChange={onChange}
         hint={advice}
         error={missing ? (advice ?? t('form.search.missing')) : undefined}
         maxLength={80}
@@ -63,7 +70,7 @@ export function SymbolSearch({ missing, onChoose, onByHand }: Props) {
         variant="quiet"
         icon="keyboard-outline"
         label={t('form.search.byHand')}
-        onPress={() => onByHand(text.trim())}
+        onPress={onByHand}
         style={styles.byHand}
         testID="symbol-by-hand"
       />

@@ -18,6 +18,8 @@ import {
 export interface HoldingValues {
   type: HoldingType;
   market: Market;
+  /** In the symbol search. It is never saved, but is not dropped unasked. */
+  search: string;
   symbol: string;
   name: string;
   quantity: string;
@@ -49,6 +51,7 @@ export const valuesOf = (
 ): HoldingValues => ({
   type: input.type,
   market: input.market ?? marketsFor(input.type)[0] ?? 'US',
+  search: '',
   symbol: input.symbol ?? '',
   name: input.name ?? '',
   quantity: isTradable(input.type) ? amountText(input.quantity) : '',
