@@ -2,6 +2,7 @@ import type { Holding } from '@pit/core/schemas/holding';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../hooks/useDialog';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useUndo } from '../../hooks/useUndo';
 import { useWrite } from '../../hooks/useWrite';
 import { DeleteChoices } from './DeleteChoices';
 
@@ -15,15 +16,9 @@ export function useDeleteHolding() {
   const dialog = useDialog();
   const snackbar = useSnackbar();
   const { save } = useWrite();
+  const offerUndo = useUndo();
 
   return async ({ id, name }: Holding): Promise<boolean> => {
-    const undo = (): Promise<void> =>
-      save({ op: 'undoHolding', id }).catch(({ message }: Error) =>
-        snackbar.show({
-          message: t('remove.notRestored', { reason: message }),
-          action: { label: t('remove.undo'), onPress: undo },
-        }),
-      );
     const answer = await dialog.open({
       title: t('remove.title', { name }),
       message: t('remove.message'),
@@ -39,10 +34,7 @@ export function useDeleteHolding() {
       snackbar.show({ message: t('remove.failed', { reason }) });
       return false;
     }
-    snackbar.show({
-      message: t('remove.done', { name }),
-      action: { label: t('remove.undo'), onPress: undo },
-    });
+    offerUndo(t('remove.done', { name }), { op: 'undoHolding', id });
     return true;
   };
 }

@@ -7,6 +7,8 @@ export const common = {
   edit: 'Edit',
   save: 'Save',
   retry: 'Try again',
+  undo: 'Undo',
+  notRestored: 'Not restored. {{reason}}',
   loading: 'Loading',
   offline: 'Offline',
   sampleData: 'Sample data',

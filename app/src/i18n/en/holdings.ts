@@ -56,9 +56,8 @@ export const holdings = {
     mistake: 'Entered by mistake',
     mistakeDetail: 'Also removes its payments',
     done: '{{name}} deleted',
-    undo: 'Undo',
+
     failed: 'Not deleted. {{reason}}',
-    notRestored: 'Not restored. {{reason}}',
   },
   form: {
     add: 'Add a holding',

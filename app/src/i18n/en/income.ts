@@ -67,16 +67,18 @@ export const income = {
     },
     remove: {
       confirm: 'Remove',
-      one: {
-        label: 'Remove this payment',
-        title: 'Remove this payment?',
-        message: 'It leaves your list and will not be booked again.',
-      },
+      done: 'Payment removed',
+      one: { label: 'Remove this payment', title: 'Remove this payment?' },
       series: {
         label: 'Remove the recurring entry',
         title: 'Remove the recurring entry?',
-        message:
-          'No more payments are added. Those already received stay in your list.',
+      },
+      effect: {
+        manual: 'It leaves your list and your totals.',
+        automatic:
+          'It leaves your list and will not be booked again. There is no undo, but you can add it by hand.',
+        series:
+          'No more payments are added, and it stops counting in your monthly income. Those already received stay in your list. There is no undo.',
       },
     },
   },

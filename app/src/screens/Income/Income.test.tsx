@@ -100,3 +100,37 @@ test('the series keeps its own amount when an edited occurrence leads to it', as
   await tap('scope-series');
   expect(screen.getByTestId('amount')).toHaveDisplayValue('800');
 });
+
+test('a hand-entered Payment is removed after a question, and undo brings it back', async () => {
+  const input = {
+    kind: 'dividend',
+    holdingId: idOf(1),
+    amount: '120.00',
+    currency: 'EUR',
+    payDate: '2026-10-01',
+  };
+  const app = await renderLedger('Income', {
+    writes: [held(1), { ...rent, input }],
+  });
+  await openRow(0);
+  await tap('remove-payment');
+  await tap('dialog-confirm');
+  expect(screen.getByTestId('income-average')).toHaveTextContent('€0.00');
+
+  await tap('snackbar-action');
+  await app.flush();
+  expect(screen.getByTestId('income-average')).toHaveTextContent('€10.00');
+  expect(app.shown().payments.filter(paid => !paid.deletedAt)).toMatchObject([
+    input,
+  ]);
+});
+
+test('removing an automatic Payment says first that there is no undo', async () => {
+  await renderLedger('Income', { writes: [rent] });
+  await openRow(0);
+  await tap('remove-payment');
+  expect(screen.getByTestId('dialog')).toHaveTextContent(/There is no undo/);
+  await tap('dialog-confirm');
+  expect(screen.getAllByTestId('payment-row')).toHaveLength(1);
+  expect(screen.queryByTestId('snackbar-action')).toBeNull();
+});

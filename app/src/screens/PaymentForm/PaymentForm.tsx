@@ -2,19 +2,17 @@ import type { Currency } from '@pit/core/money/currencies';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/AmountField';
-import { Card } from '../../components/Card';
 import { CurrencyField } from '../../components/CurrencyField';
 import { FieldGroup } from '../../components/FieldGroup';
 import { FormPage } from '../../components/FormPage';
-import { ListRow } from '../../components/ListRow';
 import { LoadingPage } from '../../components/LoadingPage';
 import { TextField } from '../../components/TextField';
 import type { StackParams } from '../../config/routes';
-import { useDialog } from '../../hooks/useDialog';
 import { useAppSelector } from '../../store/hooks';
 import { selectBaseCurrency } from '../../store/selectors/ledgerLists';
 import { HoldingField } from './HoldingField';
 import { KindFields } from './KindFields';
+import { RemoveRow } from './RemoveRow';
 import { ScheduleFields } from './ScheduleFields';
 import { usePaymentForm, type PaymentFormParams } from './usePaymentForm';
 
@@ -26,23 +24,11 @@ export function PaymentForm() {
 
 function OpenForm(props: { params: PaymentFormParams; base: Currency }) {
   const { t } = useTranslation('income');
-  const dialog = useDialog();
+
   const editor = usePaymentForm(props.params, props.base);
   const { form, payment, entry } = editor;
   const { scope, kind, currency, holdingId } = form.values;
   const automatic = scope === 'one' && payment && payment.origin !== 'manual';
-
-  async function remove() {
-    const confirmed = await dialog.confirm({
-      title: t(`form.remove.${scope}.title`),
-      message: t(`form.remove.${scope}.message`),
-      confirmLabel: t('form.remove.confirm'),
-      danger: true,
-    });
-    if (confirmed) {
-      await editor.remove();
-    }
-  }
 
   return (
     <FormPage
@@ -74,17 +60,7 @@ function OpenForm(props: { params: PaymentFormParams; base: Currency }) {
           />
         </FieldGroup>
       )}
-      {(payment || entry) && (
-        <Card flush>
-          <ListRow
-            icon="trash-can-outline"
-            title={t(`form.remove.${scope}.label`)}
-            titleTone="danger"
-            onPress={remove}
-            testID="remove-payment"
-          />
-        </Card>
-      )}
+      {(payment || entry) && <RemoveRow {...editor} />}
     </FormPage>
   );
 }

@@ -82,8 +82,7 @@ export function usePaymentForm(params: PaymentFormParams, base: Currency) {
     entry,
     rescope: (next: PaymentValues['scope']) =>
       form.change(rescoped(form.values, openedAs[scope], openedAs[next])),
-    remove: () =>
-      form.finishWith(() => save({ op: 'deletePayment', ...targets[scope] })),
+    target: targets[scope],
   };
 }
 
