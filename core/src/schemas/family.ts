@@ -10,6 +10,9 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
+/** Reply of `GET /family/link`. */
+export const linkSchema = z.object({ linked: z.boolean() });
+
 /** Body of `POST /family/accept`. Case, spaces and hyphens do not matter. */
 export const acceptSchema = z.object({
   code: z

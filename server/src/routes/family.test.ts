@@ -39,6 +39,13 @@ async function couple(other = member('GBP', '50000', '500', '1000')) {
   return pair;
 }
 
+it('says whether a user has a partner', async () => {
+  const [anna, ben] = await couple();
+  expect(await anna.get('/family/link')).toEqual({ linked: true });
+  await ben.ok('DELETE', '/family');
+  expect(await anna.get('/family/link')).toEqual({ linked: false });
+});
+
 describe('the combined totals', () => {
   it('are summed in each viewer’s currency, and nothing else is sent', async () => {
     const [anna, ben] = await couple();

@@ -1,6 +1,10 @@
-import { acceptSchema, inviteSchema } from '@pit/core/schemas/family';
+import {
+  acceptSchema,
+  inviteSchema,
+  linkSchema,
+} from '@pit/core/schemas/family';
 import { totalsSchema } from '@pit/core/schemas/summary';
-import { accept, invite, leave } from '../services/family/links';
+import { accept, invite, leave, partnerOf } from '../services/family/links';
 import { familyTotals } from '../services/family/totals';
 import { endpoint } from './endpoint';
 
@@ -13,6 +17,17 @@ export const familyEndpoints = [
       reply: totalsSchema,
     },
     ({ context, caller }) => familyTotals(context, caller),
+  ),
+  endpoint(
+    {
+      method: 'get',
+      path: '/family/link',
+      summary: 'Whether the caller has a partner',
+      reply: linkSchema,
+    },
+    async ({ context, caller }) => ({
+      linked: Boolean(await partnerOf(context, caller.id)),
+    }),
   ),
   endpoint(
     {
