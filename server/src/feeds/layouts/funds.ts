@@ -10,16 +10,22 @@ const AT_CLOSE = `& ' 15:00'`;
 
 const failedCode = `ErrCode != '0' ? (ErrMsg ? ErrMsg : true)`;
 
+/** A share class whose NAV is not in yuan, which only its name tells. */
+const isForeign = (name: string) =>
+  `($contains(${name}, /美元(?!债)|美[钞汇]|港[币元]/) and $not($contains(${name}, '人民币')))`;
+
 export const fundBatch: Layout = [
   {
     ...fund,
     error: failedCode,
     valid: `ErrCode = '0' and $exists(Datas)`,
+    // A money-market fund has no daily change in percent, whatever its name.
     quotes: `Datas[FCODE].{
       'symbol': FCODE,
       'name': SHORTNAME,
-      'price': $contains(SHORTNAME, /货币|现金/) and
-        $not($contains(SHORTNAME, '现金流')) ? null : NAV,
+      'price': $contains(NAVCHGRT & '', /\\d/) and
+        $not($contains(SHORTNAME, /货币|现金(?!流)/)) and
+        $not(${isForeign('SHORTNAME')}) ? NAV,
       'asOf': PDATE ${AT_CLOSE}
     }`,
   },
@@ -49,8 +55,28 @@ export const fundLines: Layout = [
     quotes: `rows[$contains(name, /(^|_)f_\\d+$/)].{
       'symbol': $match(name, /f_\\d+$/)[0].match,
       'name': fields[0],
-      'price': fields[3] ? fields[1],
+      'price': fields[3] and $not(${isForeign('fields[0]')}) ? fields[1],
       'asOf': fields[4] ${AT_CLOSE}
+    }`,
+  },
+];
+
+export const fundPayouts: Layout = [
+  {
+    ...fund,
+    error: failedCode,
+    // A fund that has never paid or split has no lists.
+    valid: `ErrCode = '0' and (Datas = null or $type(Datas.FHINFO) = 'array')`,
+    // FHFCZ is the cash paid on one unit, or the units that one becomes.
+    dividends: `Datas.FHINFO[FHFCBZ = '0'].{
+      'exDate': FSRQ,
+      'payDate': FFR,
+      'amount': FHFCZ
+    }`,
+    splits: `Datas.FCINFO[FHFCBZ in ['105', '106'] and $contains(FHFCZ & '', /[1-9]/)].{
+      'date': FSRQ,
+      'oldShares': '1',
+      'newShares': FHFCZ
     }`,
   },
 ];

@@ -1,6 +1,6 @@
 import type { Layout } from '../description';
 import { dividendTable, splitList } from './events';
-import { fundBatch, fundHistory, fundLines } from './funds';
+import { fundBatch, fundHistory, fundLines, fundPayouts } from './funds';
 import { plain } from './plain';
 import {
   bulkWithMessage,
@@ -26,6 +26,7 @@ export const LAYOUTS: Record<string, Layout> = {
   'fund-batch-json': fundBatch,
   'fund-history-json': fundHistory,
   'fund-lines': fundLines,
+  'fund-payouts-json': fundPayouts,
   'rate-attributes-xml': rateAttributes,
   'rate-columns-json': rateColumns,
   'pair-bars-csv': pairBars,

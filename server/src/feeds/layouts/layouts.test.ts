@@ -31,6 +31,15 @@ const NAV = {
   asOf: '2026-03-02T07:00:00.000Z',
 };
 
+const fund = (FCODE, SHORTNAME, more = {}) => ({
+  FCODE,
+  SHORTNAME,
+  NAV: '1.2346',
+  NAVCHGRT: '-0.51',
+  PDATE: '2026-03-02',
+  ...more,
+});
+
 // prettier-ignore
 const READINGS = [
   ['quote-list-json', { quoteResponse: { error: null, result: [{ symbol: 'SMP.L', regularMarketPrice: 450.5, currency: 'GBp', financialCurrency: 'USD', regularMarketTime: 1772445600 }, { symbol: 'GONE' }] } },
@@ -52,13 +61,20 @@ const READINGS = [
   ['coin-items-json', '{"coins":[{"item":{"id":"sample","price_usd":1.23456789012345678901e-10}}]}', { quotes: [{ price: '0.000000000123456789012345678901', asOf: null }] }],
   ['coin-map-json', { sample: { usd: 2.5, last_updated_at: 1772445600 } }, { quotes: [{ symbol: 'sample', price: '2.5', currency: 'USD' }] }],
   ['coin-map-json', {}, { outcome: 'unknown_symbol' }],
-  ['fund-batch-json', { ErrCode: 0, Datas: [{ FCODE: '000009', SHORTNAME: '样本混合', NAV: '1.2346', ACCNAV: '3.5', GSZ: '1.3', PDATE: '2026-03-02' }, { FCODE: '000008', SHORTNAME: '样本货币', NAV: '0.31', PDATE: '2026-03-02' }, { FCODE: '000007', SHORTNAME: '新', NAV: '--', PDATE: '--' }] },
-    { quotes: [{ symbol: '000009', ...NAV }], problems: ['000008 is listed with no price.', '000007 is listed with no price.'] }],
+  ['fund-batch-json', { ErrCode: 0, Datas: [fund('000009', '样本混合', { ACCNAV: '3.5', GSZ: '1.3' }), fund('000008', '样本现金流', { NAVCHGRT: '0.00' }), fund('000007', '样本美元债人民币A')] },
+    { quotes: ['000009', '000008', '000007'].map(symbol => ({ symbol, ...NAV })), problems: [] }],
+  ['fund-batch-json', { ErrCode: 0, Datas: [fund('1', '样本天天宝', { NAVCHGRT: '--' }), fund('2', '样本日日盈', { NAVCHGRT: null }), fund('3', '样本钱袋子', { NAVCHGRT: undefined }), fund('4', '样本货币'), fund('5', '新', { NAV: '--', PDATE: '--' }), fund('6', '样本美元债美元现汇')] },
+    { outcome: 'no_price', quotes: [], problems: [1, 2, 3, 4, 5, 6].map(code => `${code} is listed with no price.`) }],
   ['fund-batch-json', { ErrCode: 61, ErrMsg: 'Busy', Datas: null }, { outcome: 'error' }],
   ['fund-history-json', { ErrCode: 0, Data: { SYType: null, LSJZList: [{ FSRQ: '2026-03-03', DWJZ: '' }, { FSRQ: '2026-03-02', DWJZ: '1.2346', LJJZ: '3.5' }, { FSRQ: '2026-02-27', DWJZ: '1.2' }] } }, { quotes: [NAV] }],
   ['fund-history-json', { ErrCode: 0, Data: { SYType: '每万份收益', LSJZList: [{ FSRQ: '2026-03-02', DWJZ: '0.31' }] } }, { quotes: [{ price: '1' }] }],
   ['fund-lines', 'var s_f_000009="样本,1.2346,3.5,1.2,2026-03-02,9";\nvar s_fu_000009="样本,14:50:00,1.3,1.2,3.5";\nvar s_f_000008="货币,0.31,1.1,,2026-03-02,9";\nvar s_f_000007="";',
     { quotes: [{ symbol: 'f_000009', name: '样本', ...NAV }], problems: ['f_000008 is listed with no price.', 'f_000007 is listed with no price.'] }],
+  ['fund-lines', 'var s_f_000009="样本(QDII)美元,0.17,0.17,0.16,2026-03-02,9";', { outcome: 'no_price' }],
+  ['fund-payouts-json', { ErrCode: 0, Datas: { FHINFO: [{ FSRQ: '2026-03-02', DJR: '2026-02-27', FFR: '2026-03-04', FHFCZ: '0.045', FHFCZ10: '0.45', FHFCBZ: '0' }], FCINFO: [{ FSRQ: '2026-09-01', FHFCZ: '--', FHFCBZ: '106' }, { FSRQ: '2025-10-22', FHFCZ: '2', FHFCBZ: '105' }, { FSRQ: '2024-12-16', FHFCZ: '1.005', FHFCBZ: 106 }] } },
+    { dividends: [{ exDate: '2026-03-02', payDate: '2026-03-04', amount: '0.045', currency: 'CNY' }], splits: [{ date: '2025-10-22', oldShares: '1', newShares: '2' }, { newShares: '1.005' }], problems: [] }],
+  ['fund-payouts-json', { ErrCode: 0, Datas: null }, { dividends: [], splits: [] }],
+  ['fund-payouts-json', { ErrCode: 61, ErrMsg: 'Busy', Datas: null }, { outcome: 'error' }],
   ['rate-attributes-xml', `<g:Envelope xmlns:g="x"><Cube><Cube time="2026-02-27"><Cube currency="USD" rate="1"/></Cube><Cube time="2026-03-02"><Cube currency="USD" rate="1.10"/></Cube></Cube></g:Envelope>`,
     { rates: [{ base: 'EUR', quote: 'USD', rate: '1.1', asOf: '2026-03-02T12:00:00.000Z' }] }],
   ['rate-columns-json', { result: { records: [{ end_of_day: '2026-03-02', usd: 7.8, dem: null, an_index: 101 }] } }, { rates: [{ base: 'USD', quote: 'HKD', rate: '7.8' }], problems: [] }],
