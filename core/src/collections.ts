@@ -21,6 +21,12 @@ export function groupBy<Item, Key>(
 export const byId = <Item extends { id: string }>(items: readonly Item[]) =>
   new Map(items.map(item => [item.id, item]));
 
+/** `stored`, with `changed` in place of those with the same ids, or after them. */
+export const overlaid = <Item extends { id: string }>(
+  stored: readonly Item[],
+  changed: readonly Item[],
+): Item[] => [...byId([...stored, ...changed]).values()];
+
 /** `Object.entries` that keeps the type of the keys. */
 export const entriesOf = <Key extends string, Value>(
   record: Partial<Record<Key, Value>>,

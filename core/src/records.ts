@@ -4,6 +4,9 @@ interface Stamped {
   deletedAt: string | null;
 }
 
+export const isLive = ({ deletedAt }: Pick<Stamped, 'deletedAt'>): boolean =>
+  !deletedAt;
+
 /** The next revision of a record. */
 export const revised = <Item extends Stamped>(
   record: Item,

@@ -1,4 +1,4 @@
-import { byId } from '../src/collections';
+import { overlaid } from '../src/collections';
 import { takeSnapshot } from '../src/history/snapshot';
 import { instrumentKey } from '../src/holdings/symbols';
 import { dueBookings } from '../src/income/bookings';
@@ -109,7 +109,7 @@ export class TestAccount {
   /** Does what the daily job does, and returns the Payments that it stored. */
   runJobs() {
     const due = dueBookings(this.portfolio, this.now);
-    const payments = [...byId([...this.portfolio.payments, ...due]).values()];
+    const payments = overlaid(this.portfolio.payments, due);
     this.portfolio = { ...this.portfolio, payments };
     const taken = takeSnapshot(this.portfolio, this.snapshots.at(-1), this.now);
     if (taken) {

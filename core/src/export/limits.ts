@@ -1,7 +1,8 @@
 import { LIMITS } from '../limits';
+import { isLive } from '../records';
 import { Refusal } from '../refusal';
 import type { Tier } from '../schemas/account';
-import { isLive, type RestoreChanges, type RestoreTarget } from './merge';
+import type { RestoreChanges, RestoreTarget } from './merge';
 import { freeLimitOf, type RestorePreview } from './preview';
 
 /** Refuses a restore that the tier or a stated limit does not allow. */

@@ -10,16 +10,17 @@ import {
   putRent,
   putStock,
 } from '../../test/exportedLedger';
-import { byId } from '../collections';
+import { byId, overlaid } from '../collections';
 import { movesOver } from '../history/moves';
 import { takeSnapshot } from '../history/snapshot';
 import { timelineOf } from '../history/timeline';
 import { dueBookings } from '../income/bookings';
 import { computeNumbers } from '../numbers/numbers';
+import { isLive } from '../records';
 import { Refusal } from '../refusal';
 import { findFlaw } from './integrity';
 import { checkRestoreLimits } from './limits';
-import { isLive, mergeExport } from './merge';
+import { mergeExport } from './merge';
 import { changesNothing, freeLimitOf, previewOf, replyOf } from './preview';
 
 const day = (number: number) =>
@@ -36,19 +37,17 @@ const targetOf = (ledger, more = {}) => ({
 const merge = (from, into, leftOut = []) =>
   mergeExport(contentOf(from, day(28)), targetOf(into), new Set(leftOut));
 
-const laidOver = (own, changed) => [...byId([...own, ...changed]).values()];
-
 /** The account after the merge, and after the booking that follows it. */
 function restored(from, into) {
   const changes = merge(from, into);
   const merged = {
     settings: changes.settings ?? into.settings,
-    holdings: laidOver(into.holdings, changes.holdings),
-    series: laidOver(into.series, changes.series),
-    payments: laidOver(into.payments, changes.payments),
+    holdings: overlaid(into.holdings, changes.holdings),
+    series: overlaid(into.series, changes.series),
+    payments: overlaid(into.payments, changes.payments),
   };
   const due = dueBookings({ ...merged, market: NO_MARKET }, new Date(day(28)));
-  return { ...merged, payments: laidOver(merged.payments, due) };
+  return { ...merged, payments: overlaid(merged.payments, due) };
 }
 
 const remove = (op: string, index: number, more = {}) => ({

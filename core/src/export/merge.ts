@@ -1,10 +1,13 @@
-import { byId } from '../collections';
+import { byId, overlaid } from '../collections';
+import { instrumentKeyOf } from '../holdings/symbols';
 import { isAutomatic } from '../income/reconcile';
+import { isLive } from '../records';
 import type { Holding } from '../schemas/holding';
 import type { Payment, Series } from '../schemas/payment';
 import type { Settings } from '../schemas/settings';
 import type { Snapshot } from '../schemas/snapshot';
 import { addDays } from '../time/calendar';
+import { isBookedDividend, underOldName } from '../writes/symbolChange';
 import type { ExportedRecords } from './file';
 
 type Stamped = Holding | Series | Payment;
@@ -27,8 +30,6 @@ export interface RestoreTarget {
 export interface RestoreChanges extends Omit<ExportedRecords, 'settings'> {
   settings: Settings | null;
 }
-
-export const isLive = (record: Stamped): boolean => record.deletedAt === null;
 
 /** For two copies of a record, of which the file's is live. */
 function fileWins(inFile: Stamped, own: Stamped): boolean {
@@ -71,6 +72,26 @@ function winners<Item extends Stamped>(
       return record;
     }
     return isLive(record) && wins(record, mine) ? over(record, mine) : [];
+  });
+}
+
+/** One side's dividends of a symbol that the merged holding does not have. */
+function ofOtherSymbols(
+  side: Pick<RestoreTarget, 'holdings' | 'payments'>,
+  merged: ReadonlyMap<string, Holding>,
+): Payment[] {
+  const outdated = byId(
+    side.holdings.filter(
+      holding =>
+        instrumentKeyOf(holding) !==
+        instrumentKeyOf(merged.get(holding.id) ?? holding),
+    ),
+  );
+  return side.payments.flatMap(paid => {
+    const old = outdated.get(paid.holdingId ?? '');
+    return old && isBookedDividend(paid)
+      ? { ...paid, ...underOldName(paid, old) }
+      : [];
   });
 }
 
@@ -147,8 +168,9 @@ export function mergeExport(
     target.series,
   );
   const parents = byId([...holdings, ...series]);
+  const merged = byId([...target.holdings, ...holdings]);
   const payments = winners(
-    file.payments.filter(
+    overlaid(file.payments, ofOtherSymbols(file, merged)).filter(
       ({ id, holdingId, seriesId }) =>
         !leftOut.has(holdingId ?? '') &&
         !skipped.has(seriesId ?? '') &&
@@ -167,7 +189,10 @@ export function mergeExport(
     settings: settingsOf(file.settings, target),
     holdings,
     series,
-    payments,
+    payments: overlaid(
+      ofOtherSymbols(target, merged).map(paid => over(paid, paid)),
+      payments,
+    ),
     snapshots: historyOf(file.snapshots, target, leftOut),
     notes: file.notes.filter(isNew),
     questions: file.questions.filter(isNew),

@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { byId } from '../collections';
 import { countTradables } from '../holdings/freeLimit';
 import { LIMITS } from '../limits';
+import { isLive } from '../records';
 import type { Tier } from '../schemas/account';
 import * as field from '../schemas/fields';
 import { holdingSchema } from '../schemas/holding';
 import { exportFileSchema, type ExportFile } from './file';
-import { isLive, type RestoreChanges, type RestoreTarget } from './merge';
+import type { RestoreChanges, RestoreTarget } from './merge';
 
 /** Deleted records are not counted. */
 const countsSchema = z.object({

@@ -2,7 +2,7 @@
 import { Dec, ZERO } from '../money/decimal';
 import type { Holding, PositionEntry } from '../schemas/holding';
 import type { Split } from '../schemas/market';
-import { LATEST, quantityIn, storable } from './units';
+import { LATEST, quantityIn, storable, unitsAtOpen } from './units';
 
 /** An entry as the user gave it: the new total, in the units of `typedOn`. */
 export interface TypedTotal {
@@ -50,8 +50,8 @@ export function logOf(
 }
 
 /**
- * Gives the quantity when a day opens, in that day's units. Before the holding
- * opens it is the opening quantity, on which the day-one estimate rests.
+ * Gives the quantity when a day opens, before its trades and splits. Before the
+ * holding opens it is the opening quantity, on which the day-one estimate rests.
  */
 export function quantitiesAtOpen(holding: Holding, splits: readonly Split[]) {
   const changes: Dec[] = [];
@@ -59,11 +59,12 @@ export function quantitiesAtOpen(holding: Holding, splits: readonly Split[]) {
     if (holding.deletedOn && holding.deletedOn < day) {
       return ZERO;
     }
+    const units = unitsAtOpen(day, splits);
     let total: Dec | undefined;
     holding.positions.forEach(({ date, change, typedOn }, index) => {
       if (!total || date < day) {
         const typed = (changes[index] ??= new Dec(change));
-        const part = quantityIn(typed, typedOn, day, splits);
+        const part = quantityIn(typed, typedOn, units, splits);
         total = total ? total.plus(part) : part;
       }
     });

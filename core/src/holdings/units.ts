@@ -5,7 +5,7 @@
 import { Dec } from '../money/decimal';
 import type { Holding } from '../schemas/holding';
 import type { Instrument, Quote, Split } from '../schemas/market';
-import { compareDates, daysBetween, laterOf } from '../time/calendar';
+import { addDays, compareDates, daysBetween, laterOf } from '../time/calendar';
 
 /** Later than every split: the units that all of them lead to. */
 export const LATEST = '9999-12-31';
@@ -38,6 +38,10 @@ export const priceIn = (
   to: string,
   splits: readonly Split[],
 ): Dec => quantityIn(price, to, from, splits);
+
+/** A bonus issue's shares do not earn the dividend that goes ex with them. */
+export const unitsAtOpen = (day: string, splits: readonly Split[]): string =>
+  splits.some(({ date }) => date === day) ? addDays(day, -1) : day;
 
 /** Cuts a quantity or unit price to the places that a record keeps. */
 export const storable = (value: Dec): Dec =>

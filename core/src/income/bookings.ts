@@ -2,20 +2,21 @@ import { byId, groupBy } from '../collections';
 import { instrumentOf } from '../holdings/instrument';
 import { LIMITS } from '../limits';
 import type { Portfolio } from '../portfolio';
+import { isLive } from '../records';
 import type { Payment } from '../schemas/payment';
 import { dayIn } from '../time/calendar';
 import { holdingBookings, seriesBookings } from './reconcile';
 
 /**
- * The Payments to store so that the ledger is up to date: new, recomputed and
- * withdrawn ones. It needs all of the user's Payments, deleted ones included.
+ * What brings the ledger up to date: new, recomputed and withdrawn Payments. It
+ * needs all of the user's Payments, deleted ones included.
  */
-export function dueBookings(portfolio: Portfolio, now: Date): Payment[] {
+export function pendingBookings(portfolio: Portfolio, now: Date): Payment[] {
   const { holdings, series, payments, market, settings } = portfolio;
   const time = { today: dayIn(now, settings.timeZone), at: now.toISOString() };
   const ofHolding = groupBy(payments, payment => payment.holdingId);
   const ofSeries = groupBy(payments, payment => payment.seriesId);
-  const due = [
+  return [
     ...holdings.flatMap(holding =>
       holdingBookings(
         holding,
@@ -28,11 +29,22 @@ export function dueBookings(portfolio: Portfolio, now: Date): Payment[] {
       seriesBookings(entry, ofSeries.get(entry.id) ?? [], time),
     ),
   ];
+}
+
+/** Those of the pending bookings that the account has room to store. */
+export function dueBookings(portfolio: Portfolio, now: Date): Payment[] {
+  const { payments } = portfolio;
+  const due = pendingBookings(portfolio, now);
   if (payments.length + due.length <= LIMITS.payments) {
     return due;
   }
-  const live = byId(payments.filter(({ deletedAt }) => !deletedAt));
+  const live = byId(payments.filter(isLive));
   const withdrawn = due.filter(({ deletedAt }) => deletedAt).length;
   let room = LIMITS.payments - live.size + withdrawn;
   return due.filter(({ id }) => live.has(id) || room-- > 0);
 }
+
+/** New Payments then count and are listed, but are not stored. */
+export const isLedgerFull = (payments: readonly Payment[]): boolean =>
+  payments.length >= LIMITS.payments &&
+  payments.filter(isLive).length >= LIMITS.payments;

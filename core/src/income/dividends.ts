@@ -1,39 +1,26 @@
-import { openedOn, quantitiesAtOpen } from '../holdings/positions';
-import { Dec } from '../money/decimal';
 import type { Holding } from '../schemas/holding';
-import type { DividendEvent, Split } from '../schemas/market';
+import type { DividendEvent } from '../schemas/market';
 import type { Payment } from '../schemas/payment';
 import { daysBetween } from '../time/calendar';
 import { causeOf, idOfCause } from './causes';
+import { isBookable } from './earnings';
 
 const REPLACES_WITHIN_DAYS = 10;
+/** How long after its ex-date a dividend with no pay date may be paid. */
+const PAID_WITHIN_DAYS = 60;
 /** A source may move an ex-date after its Payment was booked. */
-export const MOVED_WITHIN_DAYS = 5;
+const MOVED_WITHIN_DAYS = 5;
 
 /** A dividend that a feed gave, now or when its Payment was booked. */
 export interface FeedDividend {
   paidOn: string;
+  /** The feed's own date for it, which the user's date may be weeks from. */
+  listedOn: string;
   event: DividendEvent | null;
   /** Its own stored Payment, which may be deleted. */
   stored: Payment | undefined;
   /** What counts in place of the event. Empty when the user removed it. */
   standIns: Payment[] | null;
-}
-
-/** False for a dividend that went ex before the holding opened. */
-export const isBookable = (holding: Holding, exDate: string): boolean =>
-  exDate > openedOn(holding);
-
-export const afterWithholding = (holding: Holding, amount: Dec): Dec =>
-  holding.withholdingPercent === '0'
-    ? amount
-    : amount.times(new Dec(100).minus(holding.withholdingPercent)).div(100);
-
-/** Gives what an event pays a holding, unrounded. */
-export function earningsOf(holding: Holding, splits: readonly Split[]) {
-  const quantityAt = quantitiesAtOpen(holding, splits);
-  return ({ exDate, amount }: DividendEvent): Dec =>
-    afterWithholding(holding, quantityAt(exDate).times(amount));
 }
 
 /** An edit may change the currency, but the id still tells the event. */
@@ -43,6 +30,17 @@ const isPaymentOf = (payment: Payment, event: DividendEvent) =>
     ? payment.id ===
       idOfCause(causeOf({ ...payment, currency: event.currency }))
     : payment.currency === event.currency);
+
+const unmatched = (
+  event: DividendEvent | null,
+  paidOn: string,
+): FeedDividend => ({
+  paidOn,
+  listedOn: paidOn,
+  event,
+  stored: undefined,
+  standIns: null,
+});
 
 function nearest(
   feed: readonly FeedDividend[],
@@ -67,28 +65,68 @@ function standAlone(dividend: FeedDividend, payment: Payment) {
   dividend.standIns = payment.deletedAt ? [] : [payment];
 }
 
+/**
+ * An unedited dividend has a name only if it was booked under an earlier symbol
+ * of its holding. It gives way once the present symbol's dividends reach back
+ * to its time.
+ */
+const isSuperseded = (
+  { name, edited }: Payment,
+  exDate: string,
+  feed: readonly FeedDividend[],
+) =>
+  name !== null &&
+  !edited &&
+  feed.some(
+    ({ event }) =>
+      event && daysBetween(exDate, event.exDate) <= MOVED_WITHIN_DAYS,
+  );
+
 /** Keeps a Payment whose event the feed has moved or no longer lists. */
 function keepOrphan(holding: Holding, feed: FeedDividend[], payment: Payment) {
-  const exDate = payment.exDate ?? payment.payDate;
+  const { payDate } = payment;
+  const exDate = payment.exDate ?? payDate;
   const held =
     isBookable(holding, exDate) && exDate <= (holding.deletedOn ?? exDate);
-  if (!payment.edited && (payment.deletedAt || !held)) {
+  if (
+    (!payment.edited && (payment.deletedAt || !held)) ||
+    isSuperseded(payment, exDate, feed)
+  ) {
     return;
   }
+  // Another source may also give the same dividend in another currency.
   let dividend = nearest(
     feed,
-    ({ event, stored }) =>
-      !stored && event?.currency === payment.currency
-        ? daysBetween(event.exDate, exDate)
-        : Infinity,
+    ({ event, stored }) => {
+      if (stored || !event) {
+        return Infinity;
+      }
+      return event.payDate === payDate ? 0 : daysBetween(event.exDate, exDate);
+    },
     MOVED_WITHIN_DAYS,
   );
   if (!dividend) {
-    dividend = { paidOn: '', event: null, stored: undefined, standIns: null };
+    dividend = unmatched(null, payDate);
     feed.push(dividend);
   }
   standAlone(dividend, payment);
 }
+
+/** The feed's dividend that a hand-entered one stands for, if any. */
+const replacedBy = ({ payDate }: Payment, feed: readonly FeedDividend[]) =>
+  nearest(
+    feed,
+    ({ paidOn }) => daysBetween(paidOn, payDate),
+    REPLACES_WITHIN_DAYS,
+  ) ??
+  nearest(
+    feed,
+    ({ event, paidOn }) =>
+      event?.payDate === null && paidOn === event.exDate && paidOn < payDate
+        ? daysBetween(paidOn, payDate)
+        : Infinity,
+    PAID_WITHIN_DAYS,
+  );
 
 /**
  * Lays a holding's stored dividend Payments over its events. `loose` are the
@@ -99,10 +137,9 @@ export function matchDividends(
   events: readonly DividendEvent[],
   payments: readonly Payment[],
 ): { feed: FeedDividend[]; loose: Payment[] } {
-  const feed = events.map((event): FeedDividend => {
-    const paidOn = event.payDate ?? event.exDate;
-    return { paidOn, event, stored: undefined, standIns: null };
-  });
+  const feed = events.map(event =>
+    unmatched(event, event.payDate ?? event.exDate),
+  );
   const orphans: Payment[] = [];
   const typed: Payment[] = [];
   for (const payment of payments) {
@@ -126,13 +163,7 @@ export function matchDividends(
   }
   orphans.forEach(payment => keepOrphan(holding, feed, payment));
 
-  const replaced = typed.map(({ payDate }) =>
-    nearest(
-      feed,
-      ({ paidOn }) => daysBetween(paidOn, payDate),
-      REPLACES_WITHIN_DAYS,
-    ),
-  );
+  const replaced = typed.map(payment => replacedBy(payment, feed));
   const loose = typed.filter((payment, index) => {
     const dividend = replaced[index];
     if (dividend) {

@@ -5,8 +5,9 @@ import type { Portfolio } from '../portfolio';
 import type { Holding } from '../schemas/holding';
 import type { Instrument } from '../schemas/market';
 import type { Payment, PaymentKind } from '../schemas/payment';
-import { earningsOf, isBookable, matchDividends } from './dividends';
-import { yearlyInterest } from './schedules';
+import { matchDividends } from './dividends';
+import { earningsOf, isBookable } from './earnings';
+import { isRunning, yearlyInterest } from './schedules';
 import {
   dividendsByHolding,
   inWindow,
@@ -131,8 +132,8 @@ export function incomeLines(
     }
   }
   for (const entry of series) {
-    const { id, kind, holdingId, name, currency, payDate, endDate } = entry;
-    if (!entry.deletedAt && payDate <= today && today <= (endDate ?? today)) {
+    const { id, kind, holdingId, name, currency } = entry;
+    if (isRunning(entry, today)) {
       const yearly = new Dec(entry.amount).times(12);
       const line = { kind, holdingId, name, currency, yearly };
       lines.push({ ...line, seriesId: id, estimated: false });

@@ -12,7 +12,7 @@ import {
   firstOfMonth,
   monthOf,
 } from '../time/calendar';
-import { dueBookings } from './bookings';
+import { pendingBookings } from './bookings';
 import { nameOf, shownValue } from './shown';
 
 export interface PaymentRow {
@@ -53,7 +53,7 @@ export function paymentRows(
   const holdings = byId(ledger.holdings);
   const payments = byId(ledger.payments);
   const unbooked = new Set<string>();
-  for (const due of dueBookings(ledger, now)) {
+  for (const due of pendingBookings(ledger, now)) {
     const stored = payments.get(due.id);
     if (!stored || stored.deletedAt) {
       unbooked.add(due.id);

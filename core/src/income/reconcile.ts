@@ -6,7 +6,8 @@ import type { Holding } from '../schemas/holding';
 import type { Instrument } from '../schemas/market';
 import type { Payment, Series } from '../schemas/payment';
 import { causeOf, idOfCause, type Booking } from './causes';
-import { earningsOf, isBookable, matchDividends } from './dividends';
+import { matchDividends } from './dividends';
+import { earningsOf, isBookable } from './earnings';
 import { interestOf, occurrencesOf } from './schedules';
 
 /** One instant, as the user's date and as the stamp of what is stored. */

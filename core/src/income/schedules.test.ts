@@ -81,6 +81,13 @@ describe('a recurring entry', () => {
     expect(account.summary.monthlyIncome).toBe('0.00');
   });
 
+  it('goes on counting when its day is moved to later in the month', () => {
+    const account = new TestAccount('2026-03-10');
+    const id = account.pay(rentOf('800', '2026-01-05'));
+    account.pay(rentOf('850', '2026-03-20'), id);
+    expect(account.summary.monthlyIncome).toBe('850.00');
+  });
+
   it('leaves an edited or removed occurrence alone', () => {
     const account = new TestAccount('2026-02-10');
     const id = account.pay(rentOf('800', '2026-01-05'));

@@ -70,6 +70,14 @@ export function interestOf(
   return bookings;
 }
 
+/** Moving a running entry's date to later in the month is no new start. */
+export function isRunning(series: Series, today: string): boolean {
+  const { payDate, endDate, earlier, deletedAt } = series;
+  const carriesOn = earlier.at(-1)?.until === monthOf(payDate);
+  const start = carriesOn ? firstOfMonth(payDate) : payDate;
+  return !deletedAt && start <= today && today <= (endDate ?? today);
+}
+
 /** A series' occurrences after `after`, up to and including `through`. */
 export function occurrencesOf(
   series: Series,

@@ -1,7 +1,7 @@
 import { byId } from '../collections';
 import { instrumentOf } from '../holdings/instrument';
 import { withSplits } from '../holdings/splits';
-import { knownSplits, priceIn, unitsDay } from '../holdings/units';
+import { knownSplits, priceIn, unitsAtOpen, unitsDay } from '../holdings/units';
 import type { Currency } from '../money/currencies';
 import { Dec, roundMoney } from '../money/decimal';
 import type { Numbers } from '../numbers/numbers';
@@ -9,12 +9,8 @@ import type { Holding } from '../schemas/holding';
 import type { Payment, PaymentKind } from '../schemas/payment';
 import { addMonths, compareDates } from '../time/calendar';
 import type { Booking } from './causes';
-import {
-  afterWithholding,
-  earningsOf,
-  isBookable,
-  matchDividends,
-} from './dividends';
+import { matchDividends } from './dividends';
+import { afterWithholding, earningsOf, isBookable } from './earnings';
 import { isAutomatic } from './reconcile';
 import { interestOf, occurrencesOf } from './schedules';
 import { nameOf, shownValue } from './shown';
@@ -108,7 +104,8 @@ function nextDividends(
     }
     const amountOf = () => {
       const perShare = new Dec(event.amount);
-      const now = priceIn(perShare, event.exDate, unitsDay(holding), splits);
+      const declaredIn = unitsAtOpen(event.exDate, splits);
+      const now = priceIn(perShare, declaredIn, unitsDay(holding), splits);
       return afterWithholding(holding, now.times(holding.quantity));
     };
     return [expected('estimated', addMonths(paidOn, 12), amountOf)];

@@ -33,20 +33,28 @@ export function windowOn(today: string): DividendWindow {
   };
 }
 
-/** Each dividend's counterpart of the next year: nearest first, one for one. */
+const driftOf = (old: string, next: string) =>
+  Math.abs(daysBetween(addMonths(old, 12), next));
+
+/**
+ * Each dividend's counterpart of the next year: nearest first, one for one. The
+ * feed's dates count too, or a date that the user corrected would part a pair.
+ */
 export function counterpartsIn(
   all: readonly FeedDividend[],
   { relevantAfter }: DividendWindow,
 ): Map<FeedDividend, FeedDividend> {
   const feed = all.filter(({ paidOn }) => paidOn > relevantAfter);
   const pairs: { old: FeedDividend; next: FeedDividend; drift: number }[] = [];
-  const months = feed.map(({ paidOn }) => monthsBetween('0000-01', paidOn));
+  const months = feed.map(({ listedOn }) => monthsBetween('0000-01', listedOn));
   feed.forEach((old, oldIndex) =>
     feed.forEach((next, nextIndex) => {
       // Counting months is cheap, and rules out nearly every pair.
       if (Math.abs(months[nextIndex]! - months[oldIndex]! - 12) <= 1) {
-        const anniversary = addMonths(old.paidOn, 12);
-        const drift = Math.abs(daysBetween(anniversary, next.paidOn));
+        const drift = Math.min(
+          driftOf(old.paidOn, next.paidOn),
+          driftOf(old.listedOn, next.listedOn),
+        );
         if (drift <= DRIFT_DAYS) {
           pairs.push({ old, next, drift });
         }
@@ -72,11 +80,11 @@ export function inWindow(
   const { today, waitsAfter, safeAfter } = window;
   let counterparts: Map<FeedDividend, FeedDividend> | undefined;
   return feed.filter(dividend => {
-    const { paidOn } = dividend;
+    const { paidOn, listedOn } = dividend;
     if (paidOn > today || paidOn <= waitsAfter) {
       return false;
     }
-    if (paidOn > safeAfter) {
+    if (paidOn > safeAfter && listedOn > safeAfter) {
       return true;
     }
     counterparts ??= counterpartsIn(feed, window);

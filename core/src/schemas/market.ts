@@ -48,6 +48,8 @@ export const instrumentSchema = z.object({
   splits: z.array(splitSchema),
   /** Null until a source has answered for dividends and splits. */
   eventsFetchedAt: field.instant.nullable(),
+  /** No source gives dividends for its market, or none knows the symbol. */
+  noDividendSource: z.literal(true).optional(),
 });
 export type Instrument = z.infer<typeof instrumentSchema>;
 

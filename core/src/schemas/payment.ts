@@ -20,7 +20,10 @@ export const paymentSchema = z.object({
   /** Set on an occurrence of a recurring entry. */
   seriesId: field.id.nullable(),
   kind: paymentKindSchema,
-  /** The user's label, for a Payment that no holding names. */
+  /**
+   * The user's label. On an unedited synced dividend, the name that its holding
+   * had under an earlier symbol.
+   */
   name: field.name.nullable(),
   amount: field.figure,
   currency: field.currency,

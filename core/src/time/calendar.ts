@@ -9,7 +9,9 @@ const dayFormats = new Map<string, Intl.DateTimeFormat>();
 
 /** The date at an instant in a time zone. Throws on an unknown zone. */
 export function dayIn(instant: Date, timeZone: string): string {
-  let format = dayFormats.get(timeZone);
+  // Every spelling of a zone is accepted, and must not take memory of its own.
+  const zone = timeZone.toLowerCase();
+  let format = dayFormats.get(zone);
   if (!format) {
     format = new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -17,7 +19,7 @@ export function dayIn(instant: Date, timeZone: string): string {
       month: '2-digit',
       day: '2-digit',
     });
-    dayFormats.set(timeZone, format);
+    dayFormats.set(zone, format);
   }
   const [month, day, year] = format.format(instant).split('/');
   return `${year}-${month}-${day}`;

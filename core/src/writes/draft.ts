@@ -1,5 +1,6 @@
 import { instrumentOf } from '../holdings/instrument';
 import { withSplits } from '../holdings/splits';
+import { seriesBookings } from '../income/reconcile';
 import type { Ledger, LedgerChanges, Portfolio } from '../portfolio';
 import { Refusal } from '../refusal';
 import type { Tier } from '../schemas/account';
@@ -65,6 +66,15 @@ function changesOf(
     : { payments: payment ? [removed(payment, time.at)] : [] };
 }
 
+/** What was due for a record before the write, and is not booked. */
+function backlogOf(context: WriteContext, { holding, series }: WriteTarget) {
+  const { ledger, time } = context;
+  if (series) {
+    return seriesBookings(series, ledger.payments.under(series.id), time);
+  }
+  return holding ? rebooked(context, holding) : [];
+}
+
 /**
  * The one home of the write rules. With `counts`, the portfolio need hold only
  * the records that the writes name, and those that belong to them.
@@ -85,7 +95,7 @@ export function openDraft(
     for (const [id, context] of unsettled) {
       const holding = ledger.holdings.get(id);
       const payments = holding ? rebooked(context, holding) : [];
-      ledger.store({ payments }, { withinLimits: false });
+      ledger.store({ payments }, () => payments);
     }
     unsettled.clear();
   }
@@ -113,7 +123,11 @@ export function openDraft(
     const context = { ledger, market, time: { today, at: now.toISOString() } };
     const before = targetOf(write);
     const changes = changesOf(context, write, before);
-    ledger.store(changes, { withinLimits: !write.op.startsWith('delete') });
+    ledger.store(changes, () =>
+      write.op.startsWith('delete')
+        ? (changes.payments ?? [])
+        : backlogOf(context, before),
+    );
     const after = targetOf(write);
     if (before.payment !== after.payment) {
       for (const payment of [before.payment, after.payment]) {

@@ -1,6 +1,7 @@
-import { byId } from '../collections';
+import { overlaid } from '../collections';
 import { instrumentOf } from '../holdings/instrument';
 import { withSplits } from '../holdings/splits';
+import { instrumentKeyOf } from '../holdings/symbols';
 import {
   holdingBookings,
   seriesBookings,
@@ -22,10 +23,6 @@ export interface WriteContext {
   time: BookingTime;
 }
 
-const overlaid = (stored: Payment[], changed: Payment[]) => [
-  ...byId([...stored, ...changed]).values(),
-];
-
 /** `changed`, followed by what the holding then needs booked or recomputed. */
 export function rebooked(
   { ledger, market, time }: WriteContext,
@@ -45,16 +42,13 @@ export function putHolding(
   const { ledger, market, time } = context;
   const stored = ledger.holdings.get(id);
   const holding = nextHolding(id, stored, input, market, time);
-  const ofOldSymbol = dividendsOfOldSymbol(
-    stored ?? holding,
-    holding,
-    ledger.payments.under(id),
-    market,
-  ).map(paid => revised(paid, time.at, { deletedAt: time.at }));
-  return {
-    holdings: [holding],
-    payments: rebooked(context, holding, ofOldSymbol),
-  };
+  if (!stored || instrumentKeyOf(stored) === instrumentKeyOf(holding)) {
+    return { holdings: [holding], payments: rebooked(context, holding) };
+  }
+  // What the old symbol has paid counts, whether or not the job has booked it.
+  const paid = overlaid(ledger.payments.under(id), rebooked(context, stored));
+  const old = dividendsOfOldSymbol(stored, holding, paid, market, time.at);
+  return { holdings: [holding], payments: rebooked(context, holding, old) };
 }
 
 /**

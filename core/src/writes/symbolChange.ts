@@ -1,12 +1,11 @@
 import { instrumentOf } from '../holdings/instrument';
-import { instrumentKeyOf } from '../holdings/symbols';
-import { MOVED_WITHIN_DAYS } from '../income/dividends';
 import { isAutomatic } from '../income/reconcile';
 import type { MarketData } from '../portfolio';
+import { isLive, revised } from '../records';
 import type { Holding } from '../schemas/holding';
 import type { Instrument } from '../schemas/market';
 import type { Payment } from '../schemas/payment';
-import { addDays, daysBetween } from '../time/calendar';
+import { daysBetween } from '../time/calendar';
 
 /** Longer than an exchange closes for a holiday. */
 const SILENT_DAYS = 14;
@@ -19,29 +18,35 @@ function isTraded(instrument: Instrument | undefined): boolean {
   return daysBetween(asOf.slice(0, 10), fetchedAt.slice(0, 10)) <= SILENT_DAYS;
 }
 
+export const isBookedDividend = (payment: Payment): boolean =>
+  payment.kind === 'dividend' && isAutomatic(payment) && isLive(payment);
+
+/** What marks a dividend as an earlier symbol's: it keeps the name of then. */
+export const underOldName = (payment: Payment, old: Holding) => ({
+  name: payment.name ?? old.name,
+});
+
 /**
- * The booked dividends that a change of symbol withdraws. A symbol that is
- * still traded was a mistake, and all of them go. One that is not was renamed,
- * and those from before the new symbol's first dividend stay.
+ * What a change of symbol does to the booked dividends. A symbol that is still
+ * traded was a mistake, and its dividends go. One that is not was renamed, and
+ * they stay until the new symbol's own reach back to their time.
  */
 export function dividendsOfOldSymbol(
   before: Holding,
   after: Holding,
   payments: readonly Payment[],
   market: MarketData,
+  at: string,
 ): Payment[] {
-  if (instrumentKeyOf(before) === instrumentKeyOf(after)) {
-    return [];
-  }
-  const booked = payments.filter(
-    paid => paid.kind === 'dividend' && isAutomatic(paid) && !paid.deletedAt,
+  const wasMistake = !after.symbol || isTraded(instrumentOf(before, market));
+  return payments.filter(isBookedDividend).map(paid =>
+    revised(
+      paid,
+      at,
+      // Those of a still earlier symbol are no part of this mistake.
+      wasMistake && !(paid.name && after.symbol)
+        ? { deletedAt: at }
+        : underOldName(paid, before),
+    ),
   );
-  if (!after.symbol || isTraded(instrumentOf(before, market))) {
-    return booked;
-  }
-  const listed = instrumentOf(after, market)?.dividends ?? [];
-  return booked.filter(({ exDate, payDate }) => {
-    const latest = addDays(exDate ?? payDate, MOVED_WITHIN_DAYS);
-    return listed.some(event => event.exDate <= latest);
-  });
 }

@@ -2,6 +2,7 @@ import { byId } from '../collections';
 import { countTradables } from '../holdings/freeLimit';
 import { LIMITS } from '../limits';
 import type { Ledger, LedgerChanges } from '../portfolio';
+import { isLive } from '../records';
 import { Refusal } from '../refusal';
 import type { Tier } from '../schemas/account';
 import type { Holding } from '../schemas/holding';
@@ -20,8 +21,7 @@ interface Row {
   deletedAt: string | null;
 }
 
-const countLive = (rows: readonly Row[]) =>
-  rows.filter(({ deletedAt }) => !deletedAt).length;
+const countLive = (rows: readonly Row[]) => rows.filter(isLive).length;
 
 /** Records by id and by the records that they belong to. */
 class Table<Item extends Row> {
@@ -100,21 +100,28 @@ export class WorkingLedger {
     };
   }
 
-  /** Of two versions of one Payment, the later is stored. */
-  store(changes: Partial<LedgerChanges>, { withinLimits = true } = {}) {
+  /**
+   * Of two versions of one Payment, the later is stored. At the limit, new ones
+   * among `mayWait` are left unbooked, and are no reason for a refusal.
+   */
+  store(changes: Partial<LedgerChanges>, mayWait: () => readonly Payment[]) {
     const { holdings = [], series = [], settings } = changes;
-    const payments = [...byId(changes.payments ?? []).values()];
+    let payments = [...byId(changes.payments ?? []).values()];
+    if (this.paymentCountWith(payments) > LIMITS.payments) {
+      const waiting = byId(mayWait().filter(isLive));
+      const booked = byId(this.payments.before(payments).filter(isLive));
+      payments = payments.filter(
+        ({ id }) => booked.has(id) || !waiting.has(id),
+      );
+    }
     const held = this.holdings.before(holdings);
-    const paid = this.payments.before(payments);
     const counts = {
       holdings: this.counts.holdings + countLive(holdings) - countLive(held),
       tradables:
         this.counts.tradables + countTradables(holdings) - countTradables(held),
-      payments: this.counts.payments + countLive(payments) - countLive(paid),
+      payments: this.paymentCountWith(payments),
     };
-    if (withinLimits) {
-      this.refuseGrowth(counts);
-    }
+    this.refuseGrowth(counts);
     this.counts = counts;
     holdings.forEach(holding => this.holdings.put(holding));
     payments.forEach(payment => this.payments.put(payment));
@@ -132,6 +139,11 @@ export class WorkingLedger {
       payments: [...this.payments.changed.values()],
       series: [...this.series.changed.values()],
     };
+  }
+
+  private paymentCountWith(payments: readonly Payment[]): number {
+    const before = this.payments.before(payments);
+    return this.counts.payments + countLive(payments) - countLive(before);
   }
 
   private refuseGrowth(counts: LedgerCounts) {

@@ -47,7 +47,7 @@ function declaredDividends(
   const byKey = new Map<string, DividendEvent>();
   for (const { exDate, payDate, amount, currency } of rows) {
     const declared = adjustedFor
-      .filter(split => split.date > exDate)
+      .filter(split => split.date >= exDate)
       .reduce(
         (value, split) => value.times(split.newShares).div(split.oldShares),
         new Dec(amount),
