@@ -35,18 +35,7 @@ async function entriesIn(file: string): Promise<unknown[]> {
   }
 }
 
-/** The sources of FEEDS_FILE in their order, then that of FEED_URL. */
-export async function loadFeeds(
-  { FEEDS_FILE, FEED_URL }: Pick<Config, 'FEEDS_FILE' | 'FEED_URL'>,
-  env: Environment,
-): Promise<Feeds> {
-  const entries = [
-    ...(FEEDS_FILE ? await entriesIn(FEEDS_FILE) : []),
-    ...(FEED_URL ? [{ name: 'FEED_URL', layout: 'plain', url: FEED_URL }] : []),
-  ];
-  const sources: Source[] = entries.flatMap((entry, index) =>
-    sourcesOf(entry, `#${index + 1}`, env),
-  );
+export function feedsOf(sources: readonly Source[]): Feeds {
   const clients = clientsOf(sources);
   const has = (kind: Kind, market?: Market) =>
     clientsFor({ clients }, kind, market).length > 0;
@@ -69,4 +58,18 @@ export async function loadFeeds(
     ),
     hasRates: has('rates'),
   };
+}
+
+/** The sources of FEEDS_FILE in their order, then that of FEED_URL. */
+export async function loadFeeds(
+  { FEEDS_FILE, FEED_URL }: Pick<Config, 'FEEDS_FILE' | 'FEED_URL'>,
+  env: Environment,
+): Promise<Feeds> {
+  const entries = [
+    ...(FEEDS_FILE ? await entriesIn(FEEDS_FILE) : []),
+    ...(FEED_URL ? [{ name: 'FEED_URL', layout: 'plain', url: FEED_URL }] : []),
+  ];
+  return feedsOf(
+    entries.flatMap((entry, index) => sourcesOf(entry, `#${index + 1}`, env)),
+  );
 }

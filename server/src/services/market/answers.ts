@@ -1,5 +1,7 @@
+import { priceIn, quoteDay } from '@pit/core/holdings/units';
 import { Dec } from '@pit/core/money/decimal';
-import type { Quote } from '@pit/core/schemas/market';
+import type { Instrument, Quote } from '@pit/core/schemas/market';
+import { addDays } from '@pit/core/time/calendar';
 import type { EventAnswer, EventAnswers } from '../../feeds/events';
 import type { QuoteAnswer } from '../../feeds/quotes';
 import type { Stored } from './instruments';
@@ -27,6 +29,30 @@ export function isJump(last: Quote | null, answer?: QuoteAnswer): boolean {
   return answer.currency !== last.currency || move.times(5).gt(last.price);
 }
 
+/**
+ * Before a split's first trade, a source may put the new day on the old price,
+ * or the old day on an adjusted one. The last price then stands for a while.
+ */
+function quoteAfter(record: Instrument, quote: Quote): Quote {
+  const { quote: last, splits } = record;
+  if (!last || splits.length === 0) {
+    return quote;
+  }
+  const jumpsIfOf = (days: number) => {
+    const day = addDays(quoteDay(record, quote), days);
+    const price = priceIn(
+      new Dec(last.price),
+      quoteDay(record, last),
+      day,
+      splits,
+    );
+    return isJump({ ...last, price: price.toFixed() }, quote);
+  };
+  // Three days lead from a Friday's close to a Monday's split.
+  const isMisdated = jumpsIfOf(0) && !(jumpsIfOf(-1) && jumpsIfOf(3));
+  return isMisdated ? { ...last, fetchedAt: quote.fetchedAt } : quote;
+}
+
 export function withQuote(
   { record, schedule }: Stored,
   answer: QuoteAnswer,
@@ -36,7 +62,8 @@ export function withQuote(
   return {
     record: {
       ...record,
-      quote: typeof answer === 'object' ? answer : record.quote,
+      quote:
+        typeof answer === 'object' ? quoteAfter(record, answer) : record.quote,
       unknown: failed ? record.unknown : answer === 'unknown',
     },
     schedule: { ...schedule, quote: attemptAfter(schedule.quote, failed, now) },
@@ -58,12 +85,25 @@ function merged<Event>(
   return [...stored.filter(event => dateOf(event) < start), ...answer.events];
 }
 
+/** Notes whether dividends can come, so that the app can say if they cannot. */
+export function withDividendSource(stored: Stored, exists: boolean): Stored {
+  const record: Instrument = { ...stored.record, noDividendSource: true };
+  if (exists) {
+    delete record.noDividendSource;
+  }
+  return { ...stored, record };
+}
+
 export function withEvents(
-  { record, schedule }: Stored,
+  stored: Stored,
   { dividends, splits }: EventAnswers,
   from: string,
   now: Date,
 ): Stored {
+  const { record, schedule } =
+    dividends === 'failed'
+      ? stored
+      : withDividendSource(stored, dividends !== 'none');
   const failed = dividends === 'failed' || splits === 'failed';
   return {
     record: {

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { feedServerForFile } from '../../../test/feedServer';
+import { feedsOf } from '../../feeds/feeds';
+import { sourcesOf } from '../../feeds/sources';
 
 const world = feedServerForFile();
 
@@ -69,6 +71,39 @@ test('a jump waits while the events cannot be fetched', async () => {
   expect((await user.instrument()).quote.price).toBe('200');
   expect(await worthOf(user)).toBe('8000.00');
 });
+
+test.each([
+  ['the new day on the old price', '801', '2026-03-03T09:00:00Z'],
+  ['the old day on an adjusted price', '200', '2026-03-02T21:00:00Z'],
+])('a split moves no value when a source puts %s', async (_, price, asOf) => {
+  const splits = [{ date: '2026-03-03', oldShares: '1', newShares: '4' }];
+  world.feed.setEvents('US', 'A', { splits });
+  const user = await holderAt800();
+  world.passDays(1);
+  world.feed.setQuote('US', 'A', price, 'EUR', asOf);
+  await user.instrument();
+  expect(await worthOf(user)).toBe('8000.00');
+  world.pass(5 * 60);
+  world.feed.setQuote('US', 'A', '201', 'EUR');
+  await user.instrument();
+  expect(await worthOf(user)).toBe('8040.00');
+});
+
+test.each([[['quotes']], [['quotes', 'splits']]])(
+  'with sources of only %s, an instrument says that no dividends come',
+  async kinds => {
+    const { context } = world.server;
+    const full = context.feeds;
+    context.feeds = feedsOf(
+      sourcesOf({ layout: 'plain', url: world.feed.url, kinds }, 'part', {}),
+    );
+    const user = await holderAt800();
+    expect((await user.instrument()).noDividendSource).toBe(true);
+    context.feeds = full;
+    world.passDays(1);
+    expect(await user.instrument()).not.toHaveProperty('noDividendSource');
+  },
+);
 
 test.each([
   ['640', 1],

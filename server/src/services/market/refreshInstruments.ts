@@ -2,7 +2,13 @@ import { MARKETS } from '@pit/core/schemas/market';
 import { fetchEvents } from '../../feeds/events';
 import { fetchQuotes, type QuoteAnswer } from '../../feeds/quotes';
 import type { Context } from '../context';
-import { isJump, neverFetched, withEvents, withQuote } from './answers';
+import {
+  isJump,
+  neverFetched,
+  withDividendSource,
+  withEvents,
+  withQuote,
+} from './answers';
 import { askerOf } from './asker';
 import { withClaims } from './claims';
 import {
@@ -71,7 +77,11 @@ async function refreshMarket(
     if (due.events || (hasEvents && isJump(before.record.quote, quote))) {
       needEvents.push({ ...task, quote });
     } else if (quote) {
-      ready.push({ before, after: withQuote(before, quote, context.clock()) });
+      const after = withQuote(before, quote, context.clock());
+      ready.push({
+        before,
+        after: hasEvents ? after : withDividendSource(after, false),
+      });
     }
   }
   await store(ready);
