@@ -1,5 +1,6 @@
 import { cash, deposit } from '../../server/test/holdings';
 import { expect, test } from './support/fixtures';
+import { back } from './support/ledger';
 import { cutOffApi } from './support/signIn';
 
 test('settings reach the server, and a new base currency leaves coverage', async ({
@@ -48,4 +49,29 @@ test('sign-out warns of a change that has not been sent', async ({
   await expect(page.getByTestId('dialog')).toContainText('1 change has not');
   await page.getByTestId('dialog-confirm').click();
   await expect(page.getByTestId('email')).toBeVisible();
+});
+
+test('Settings and Family ask for nothing that is refused, and show the link', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const { code } = await (await server.newUser()).ok('POST', '/family/invite');
+  await openAs(await server.newUser());
+  const refused: string[] = [];
+  page.on(
+    'response',
+    reply => reply.status() >= 400 && refused.push(reply.url()),
+  );
+  const row = page.getByTestId('open-family');
+
+  await page.getByTestId('open-settings').click();
+  await expect(row).toContainText('Not linked');
+  await row.click();
+  await page.getByTestId('partner-code').fill(code);
+  await page.getByTestId('accept-invite').click();
+  await page.getByTestId('family-net-worth').waitFor();
+  await back(page);
+  await expect(row).toContainText('Linked');
+  expect(refused).toEqual([]);
 });

@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { fetchFamily } from '../services/backend/family';
+import { fetchFamily, fetchLinked } from '../services/backend/family';
 import { useAppSelector } from '../store/hooks';
 import { selectOffline } from '../store/selectors/session';
 import { useBackend } from './useBackend';
@@ -12,14 +13,14 @@ const WATCH_MS = 10_000;
  * The combined totals, null with no partner, or undefined while unknown. They
  * are dropped as soon as no screen shows them, and hidden when a read fails.
  */
-export function useFamily({ watch = false } = {}) {
+export function useFamily() {
   const backend = useBackend();
   const offline = useAppSelector(selectOffline);
   const { data, error, isFetchedAfterMount, refetch } = useQuery({
     queryKey: ['family'],
     queryFn: () => fetchFamily(backend),
     gcTime: 0,
-    refetchInterval: watch && WATCH_MS,
+    refetchInterval: WATCH_MS,
   });
   useEffect(() => {
     if (!offline) {
@@ -33,4 +34,14 @@ export function useFamily({ watch = false } = {}) {
     error,
     reload: () => refetch(),
   };
+}
+
+/** Whether the user has a partner, read each time the screen comes forward. */
+export function useLinked(): boolean | undefined {
+  const backend = useBackend();
+  return useQuery({
+    queryKey: ['familyLink'],
+    queryFn: () => fetchLinked(backend),
+    subscribed: useIsFocused(),
+  }).data;
 }

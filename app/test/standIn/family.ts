@@ -67,6 +67,9 @@ export function standInFamily(
       [account, inviter].forEach(member => invites.delete(member));
       partners.set(account, inviter).set(inviter, account);
     },
+    'GET /family/link': (request: Outgoing) => ({
+      linked: partners.has(caller(request)),
+    }),
     'GET /family': (request: Outgoing) => {
       const account = caller(request);
       const partner = partners.get(account);

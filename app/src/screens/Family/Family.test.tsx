@@ -1,6 +1,6 @@
 import { Refusal } from '@pit/core/refusal';
 import { act, configure, screen } from '@testing-library/react-native';
-import { fill, tap } from '../../../test/renderLedger';
+import { fill, press, tap } from '../../../test/renderLedger';
 import { renderScreen } from '../../../test/renderScreen';
 import { refreshAll } from '../../store/actions';
 import { Family } from './Family';
@@ -21,6 +21,7 @@ const refuse = (code, message = 'No.') => {
 
 function open(linked) {
   const routes = {
+    'GET /family/link': () => ({ linked }),
     'GET /family': () => (linked ? TOTALS : refuse('not_found')),
     'POST /family/accept': ({ body }) => {
       linked =
@@ -63,9 +64,20 @@ it('stores no totals, and shows none offline', async () => {
 
 it('shows a 403 as not available', async () => {
   await renderScreen(Family, {
-    routes: { 'GET /family': () => refuse('forbidden') },
+    routes: {
+      'GET /family/link': () => ({ linked: true }),
+      'GET /family': () => refuse('forbidden'),
+    },
   });
   expect(await screen.findByTestId('family-problem')).toHaveTextContent(
     /not available/,
   );
+});
+
+it('asks before a typed code is left behind', async () => {
+  await open(false);
+  await screen.findByTestId('partner-code');
+  await fill({ 'partner-code': 'ABCD' });
+  await press(screen.getByLabelText('Back'));
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
 });

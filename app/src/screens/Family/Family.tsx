@@ -13,7 +13,7 @@ import { Unlinked } from './Unlinked';
 
 export function Family() {
   const { t } = useTranslation(['family', 'common']);
-  const { totals, offline, error, reload } = useFamily({ watch: true });
+  const { totals, offline, error, reload } = useFamily();
   // A lapse in the connection must lose neither a typed code nor a shown one.
   const [unlinked, setUnlinked] = useState(false);
   if (totals !== undefined && unlinked !== (totals === null)) {

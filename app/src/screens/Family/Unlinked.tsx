@@ -9,6 +9,7 @@ import { Label } from '../../components/Label';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { useBackend } from '../../hooks/useBackend';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { fieldError } from '../../i18n/fieldError';
 import { formatTime } from '../../i18n/format';
 import {
@@ -83,6 +84,7 @@ function AcceptCard({ onChanged }: Props) {
   const { t } = useTranslation('family');
   const backend = useBackend();
   const [code, setCode] = useState('');
+  useLeaveGuard(code.trim() !== '');
   const accept = useMutation({
     async mutationFn() {
       const problem = acceptSchema.safeParse({ code }).error?.issues[0];

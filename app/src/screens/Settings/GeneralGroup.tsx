@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CurrencyList } from '../../components/CurrencyList';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { useFamily } from '../../hooks/useFamily';
+import { useLinked } from '../../hooks/useFamily';
 import { formatMoney } from '../../i18n/format';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors/portfolio';
@@ -17,7 +17,7 @@ export function GeneralGroup() {
   const navigation = useNavigation();
   const settings = useAppSelector(selectSettings);
   const save = useSaveSettings();
-  const { totals } = useFamily();
+  const linked = useLinked();
   const [sheet, setSheet] = useState<'currency' | 'zone' | null>(null);
   const { monthlySpending, spendingCurrency } = settings;
   const close = () => setSheet(null);
@@ -67,9 +67,9 @@ export function GeneralGroup() {
         icon="account-multiple-outline"
         title={t('general.family')}
         value={
-          totals === undefined
+          linked === undefined
             ? undefined
-            : t(totals ? 'family:state.linked' : 'family:state.unlinked')
+            : t(linked ? 'family:state.linked' : 'family:state.unlinked')
         }
         valueTone="secondary"
         onPress={() => navigation.navigate('Family')}

@@ -1,11 +1,23 @@
 import { Refusal } from '@pit/core/refusal';
-import { inviteSchema } from '@pit/core/schemas/family';
+import { inviteSchema, linkSchema } from '@pit/core/schemas/family';
 import { totalsSchema } from '@pit/core/schemas/summary';
 import type { Backend } from './client';
 
-/** Null with no partner. */
-export const fetchFamily = (backend: Backend) =>
-  backend
+export const fetchLinked = async (backend: Backend) =>
+  (
+    await backend.request({
+      method: 'GET',
+      path: '/family/link',
+      reply: linkSchema,
+    })
+  ).linked;
+
+/** Null with no partner, also one who left between the two requests. */
+export async function fetchFamily(backend: Backend) {
+  if (!(await fetchLinked(backend))) {
+    return null;
+  }
+  return backend
     .request({ method: 'GET', path: '/family', reply: totalsSchema })
     .catch((error: unknown) => {
       if (error instanceof Refusal && error.code === 'not_found') {
@@ -13,6 +25,7 @@ export const fetchFamily = (backend: Backend) =>
       }
       throw error;
     });
+}
 
 export const createInvite = (backend: Backend) =>
   backend.request({
