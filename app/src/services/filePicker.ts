@@ -4,7 +4,7 @@ import {
   pick,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import { removeFile } from './files';
+import { removeFileAt } from './files';
 
 export interface PickedFile {
   name: string;
@@ -32,9 +32,7 @@ export async function pickFile(): Promise<PickedFile | null> {
         } as unknown as Blob),
       async release() {
         if (Platform.OS === 'ios') {
-          await removeFile(
-            decodeURIComponent(picked.uri.replace('file://', '')),
-          );
+          await removeFileAt(picked.uri);
         }
       },
     };

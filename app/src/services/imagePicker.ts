@@ -2,7 +2,7 @@ import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { removeFile, temporaryPath } from './files';
+import { removeFileAt, temporaryPath } from './files';
 import { newId } from './ids';
 import {
   MediaFailure,
@@ -59,7 +59,7 @@ export async function pickImage(source: ImageSource): Promise<Media | null> {
     throw new MediaFailure('imageUnreadable');
   } finally {
     if (isPickersCopy(uri)) {
-      await removeFile(decodeURIComponent(uri.replace('file://', '')));
+      await removeFileAt(uri);
     }
   }
 }

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 import { removeTemporaryFiles } from './files';
 import { shareFile } from './share';
@@ -12,6 +13,8 @@ jest.mock('react-native-fs', () => {
     CachesDirectoryPath: '/cache',
     mkdir: async () => {},
     writeFile: async (path, text) => mockDisk.set(path, text),
+    appendFile: async (path, text) =>
+      mockDisk.set(path, mockDisk.get(path) + text),
     exists: async path => under(path).length > 0,
     unlink: async path => under(path).forEach(at => mockDisk.delete(at)),
   };
@@ -28,6 +31,16 @@ it('shares the file, and removes it when the sheet closes', async () => {
   }));
   expect(await shareFile(FILE)).toBe(true);
   expect(mockDisk.size).toBe(0);
+});
+
+it('writes a large file in slices that split no character', async () => {
+  const text = `a${'🏠'.repeat(300_000)}`;
+  const append = jest.spyOn(RNFS, 'appendFile');
+  Share.open.mockResolvedValue({ success: true });
+  await shareFile({ ...FILE, text });
+  const slices = append.mock.calls.map(([, slice]) => slice);
+  expect(slices.map(slice => slice.isWellFormed())).toEqual([true, true, true]);
+  expect(slices.join('') === text).toBe(true);
 });
 
 it('removes it when sharing fails', async () => {

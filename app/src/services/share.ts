@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
-import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
-import { removeFile, temporaryPath } from './files';
+import { removeFile, temporaryPath, writeText } from './files';
 
 export interface OutgoingFile {
   name: string;
@@ -17,7 +16,7 @@ export async function shareFile(file: OutgoingFile): Promise<boolean> {
   const path = await temporaryPath(file.name);
   let stillRead = false;
   try {
-    await RNFS.writeFile(path, file.text, 'utf8');
+    await writeText(path, file.text);
     const { success } = await Share.open({
       url: `file://${path}`,
       type: file.mediaType,

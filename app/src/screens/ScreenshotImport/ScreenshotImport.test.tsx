@@ -1,10 +1,10 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { Refusal } from '@pit/core/refusal';
 import { screen } from '@testing-library/react-native';
+import RNFS from 'react-native-fs';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { quotaWith, renderCapture } from '../../../test/renderCapture';
 import { tap, tapText } from '../../../test/renderLedger';
-import { removeFile } from '../../services/files';
 import { ScreenshotImport } from './ScreenshotImport';
 
 // Stand-ins for the phone's picker, resizer, permissions and files.
@@ -20,10 +20,12 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({
 jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
-jest.mock('react-native-fs', () => ({ moveFile: async () => {} }));
-jest.mock('../../services/files', () => ({
-  temporaryPath: async () => '/cache/sent.jpg',
-  removeFile: jest.fn(async () => {}),
+jest.mock('react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  mkdir: async () => {},
+  moveFile: async () => {},
+  exists: async () => true,
+  unlink: jest.fn(async () => {}),
 }));
 
 const open = reply =>
@@ -42,9 +44,9 @@ test('an image is sent as a JPEG without metadata, and its copies are removed', 
     ImageResizer.createResizedImage.mock.calls[0];
   expect([format, keepsMetadata]).toEqual(['JPEG', false]);
   await app.goBack();
-  expect(removeFile.mock.calls.flat()).toEqual([
+  expect(RNFS.unlink.mock.calls.flat()).toEqual([
     '/tmp/picked 1.heic',
-    '/cache/sent.jpg',
+    expect.stringMatching(/^\/cache\/temporary\/.+\.jpg$/),
   ]);
 });
 
