@@ -1,13 +1,21 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { visitEveryScreen } from './support/everyScreen';
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import { setTextScale } from './support/largeText';
 import { layoutFaults } from './support/layoutFaults';
+import { test } from './support/standIns';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 
-test.use({ viewport: SMALL_PHONE, actionTimeout: 15_000 });
+test.use({
+  viewport: SMALL_PHONE,
+  actionTimeout: 15_000,
+  permissions: ['microphone'],
+  serverEnv: ({ ai, feed }, provide) =>
+    provide({ ...ai.speechEnv, ...feed.env }),
+});
+test.describe.configure({ timeout: 300_000 });
 
 async function axeFaults(page: Page) {
   const { violations } = await new AxeBuilder({ page })
@@ -26,29 +34,25 @@ async function keepPicture(page: Page, name: string) {
   }
 }
 
-test('every screen passes axe and fits 320 points', async ({
-  page,
-  server,
-}) => {
-  await visitEveryScreen(page, server, async screen => {
-    expect.soft(await axeFaults(page), screen).toEqual([]);
-    expect.soft(await layoutFaults(page), screen).toEqual([]);
-    await keepPicture(page, `100 ${screen}`);
+for (const scale of [1, 2]) {
+  test(`every screen passes axe and fits 320 points, with text at ${scale * 100}%`, async ({
+    page,
+    server,
+    feed,
+  }) => {
+    await setTextScale(page, scale);
+    await visitEveryScreen(page, server, feed, async screen => {
+      if (screen === 'Sign-in') {
+        await expect(page.getByTestId('email')).toHaveCSS(
+          'font-size',
+          `${16 * scale}px`,
+        );
+      }
+      expect.soft(await axeFaults(page), screen).toEqual([]);
+      expect.soft(await layoutFaults(page), screen).toEqual([]);
+      await keepPicture(page, `${scale * 100} ${screen}`);
+    });
+    // Hidden tabs may still be fetching their scripts.
+    await page.unrouteAll({ behavior: 'wait' });
   });
-});
-
-test('every screen fits 320 points with text at 200%', async ({
-  page,
-  server,
-}) => {
-  await setTextScale(page, 2);
-  await visitEveryScreen(page, server, async screen => {
-    if (screen === 'Sign-in') {
-      await expect(page.getByTestId('email')).toHaveCSS('font-size', '32px');
-    }
-    expect.soft(await layoutFaults(page), screen).toEqual([]);
-    await keepPicture(page, `200 ${screen}`);
-  });
-  // Hidden tabs may still be fetching their scripts.
-  await page.unrouteAll({ behavior: 'wait' });
-});
+}

@@ -1,41 +1,14 @@
-import { startAiStandIn } from '../../server/test/aiStandIn';
 import { drawScreen, THREE_POSITIONS } from '../../server/test/captureFiles';
-import { chromiumPath } from './support/browser';
 import {
   chooseImage,
   openCapture,
   untickOneAndConfirm,
 } from './support/capture';
-import { test as base, expect, startPagesServer } from './support/fixtures';
-
-const test = base.extend<
-  {},
-  { ai: Awaited<ReturnType<typeof startAiStandIn>> }
->({
-  ai: [
-    // Playwright reads a fixture's needs from this pattern.
-    async ({}, provide) => {
-      const ai = await startAiStandIn();
-      await provide(ai);
-      await ai.stop();
-    },
-    { scope: 'worker' },
-  ],
-  server: [
-    async ({ ai }, provide) => {
-      const server = await startPagesServer({ ...ai.aiEnv, ...ai.speechEnv });
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
-});
+import { expect } from './support/fixtures';
+import { test } from './support/standIns';
 
 test.use({
-  launchOptions: {
-    executablePath: chromiumPath(),
-    args: ['--use-fake-device-for-media-stream', '--deny-permission-prompts'],
-  },
+  serverEnv: ({ ai }, provide) => provide({ ...ai.aiEnv, ...ai.speechEnv }),
 });
 
 test.beforeEach(({ ai }) => {

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { tablesThatMention } from '../../server/test/everyTable';
 import { cash, deposit, rent, stock } from '../../server/test/holdings';
 import { PHONE } from './support/browser';
+import { chooseExport } from './support/files';
 import { expect, test } from './support/fixtures';
 import { addHolding } from './support/ledger';
 import { cutOffApi, enterCode, signIn } from './support/signIn';
@@ -46,14 +47,6 @@ async function download(page: Page, testId: string) {
   ]);
   const buffer = fs.readFileSync(await file.path());
   return { name: file.suggestedFilename(), buffer };
-}
-
-async function choose(page: Page, file: { name: string; buffer: Buffer }) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByTestId('choose-file').click(),
-  ]);
-  await chooser.setFiles({ ...file, mimeType: 'application/json' });
 }
 
 async function restoreAndGoHome(page: Page) {
@@ -102,7 +95,7 @@ test('acceptance 11: after DELETE and signing back in, the app is empty', async 
   await expect(page.getByText('Add your first holding')).toBeVisible();
 
   await openSettings(page, 'open-restore');
-  await choose(page, file);
+  await chooseExport(page, file);
   await expect(page.getByTestId('restore-holding')).toHaveCount(3);
   await restoreAndGoHome(page);
   await expect(page.getByTestId('net-worth')).toHaveText('€13,700.00');
@@ -217,10 +210,13 @@ test('a restore past the free limit goes on once holdings are unticked', async (
   await openAs(await server.newUser());
   await openSettings(page, 'open-restore');
 
-  await choose(page, { name: 'cut.json', buffer: buffer.subarray(0, 500) });
+  await chooseExport(page, {
+    name: 'cut.json',
+    buffer: buffer.subarray(0, 500),
+  });
   await expect(page.getByTestId('restore-failure')).toContainText('cut off');
 
-  await choose(page, { name: 'whole.json', buffer });
+  await chooseExport(page, { name: 'whole.json', buffer });
   await expect(page.getByTestId('over-limit')).toContainText('17 stocks');
   await expect(page.getByTestId('confirm-restore')).toBeDisabled();
   await page.getByRole('checkbox', { name: 'S10 Inc.' }).click();

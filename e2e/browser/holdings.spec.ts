@@ -1,6 +1,6 @@
 import { startFeedStandIn } from '../../server/test/feedStandIn';
 import { stock } from '../../server/test/holdings';
-import { expect, startPagesServer, test as base } from './support/fixtures';
+import { expect } from './support/fixtures';
 import {
   addHolding,
   back,
@@ -10,27 +10,15 @@ import {
   openHoldingForm,
   saveForm,
 } from './support/ledger';
+import { test } from './support/standIns';
 
 type Feed = Awaited<ReturnType<typeof startFeedStandIn>>;
 
-const test = base.extend<object, { feed: Feed }>({
-  feed: [
-    async ({}, provide) => {
-      const feed = await startFeedStandIn();
-      feed.setRates('EUR', { USD: '1.25', GBP: '0.8' });
-      await provide(feed);
-      await feed.stop();
-    },
-    { scope: 'worker' },
-  ],
-  server: [
-    async ({ feed }, provide) => {
-      const server = await startPagesServer(feed.env);
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+test.use({
+  serverEnv: ({ feed }, provide) => {
+    feed.setRates('EUR', { USD: '1.25', GBP: '0.8' });
+    return provide(feed.env);
+  },
 });
 
 test('a stock, cash, a deposit and a flat in three currencies add up', async ({

@@ -1,5 +1,4 @@
 import type { ReviewRow } from '@pit/core/schemas/review';
-import type { HoldingType } from '@pit/core/schemas/holding';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type TabParams = {
@@ -16,8 +15,7 @@ export type StackParams = {
   CoverageBreakdown: undefined;
   AddMenu: undefined;
   /** With `id` it edits; `focus` shows just that part. */
-  HoldingForm:
-    { id?: string; type?: HoldingType; focus?: 'price' | 'size' } | undefined;
+  HoldingForm: { id?: string; focus?: 'price' | 'size' } | undefined;
   HoldingDetail: { id: string };
   PaymentForm: { id?: string; holdingId?: string } | undefined;
   /** Refused and conflicting writes. */

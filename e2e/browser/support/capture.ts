@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { pickFile } from './files';
 import { openTab } from './signIn';
 
 export async function openCapture(page: Page, way: 'screenshot' | 'voice') {
@@ -10,13 +11,12 @@ export async function openCapture(page: Page, way: 'screenshot' | 'voice') {
     .waitFor();
 }
 
-export async function chooseImage(page: Page, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByTestId('choose-image').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'screen.png', mimeType: 'image/png', buffer });
-}
+export const chooseImage = (page: Page, buffer: Buffer) =>
+  pickFile(page, 'choose-image', {
+    name: 'screen.png',
+    mimeType: 'image/png',
+    buffer,
+  });
 
 export async function saySentence(page: Page, text: string) {
   await page.getByTestId('sentence').fill(text);

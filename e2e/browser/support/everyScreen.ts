@@ -1,14 +1,28 @@
 import { expect, type Page } from '@playwright/test';
 import { cash, deposit, rent, stock } from '../../../server/test/holdings';
 import { saySentence } from './capture';
+import { chooseExport } from './files';
 import { holdingRow } from './ledger';
 import { cutOffApi } from './signIn';
+import { walker, type Check } from './walker';
+
+const LONG_NAME = 'A company with a long name, class B shares';
+
+/** Another account's export, with more stocks than the free plan holds. */
+async function overfullExport(server) {
+  const user = await server.newUser({ pro: true });
+  for (let number = 1; number <= 16; number++) {
+    await user.addHolding(stock(`S${number}`, '1', { manualValue: '10' }));
+  }
+  const buffer = Buffer.from(JSON.stringify(await user.get('/export')));
+  return { name: 'export.json', buffer };
+}
 
 async function filledUser(server) {
   const user = await server.newUser({ settings: null });
   await user.addHolding(
     stock('ACME', '1200.5', {
-      name: 'A company with a long name, class B shares',
+      name: LONG_NAME,
       currency: 'USD',
       manualValue: '240.15',
     }),
@@ -20,33 +34,19 @@ async function filledUser(server) {
 }
 
 /** Walks a new account through the app, and calls `check` on each screen. */
-export async function visitEveryScreen(
-  page: Page,
-  server,
-  check: (screen: string) => Promise<void>,
-) {
-  const shown = (id: string) =>
-    page.getByTestId(id).filter({ visible: true }).last();
-  async function tap(...ids: string[]) {
-    for (const id of ids) {
-      await shown(id).click();
-    }
-  }
-  async function see(screen: string, landmark: string) {
-    await shown(landmark).waitFor();
-    await expect(shown('shimmer')).toHaveCount(0);
-    // A sheet gets its role once it has faded in.
-    await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
-    await check(screen);
-  }
-  const leave = (name = 'Back') =>
-    page.getByRole('button', { name, exact: true }).last().click();
-  async function visit(screen: string, opener: string, landmark: string) {
-    await tap(opener);
-    await see(screen, landmark);
-    await leave();
-  }
-
+export async function visitEveryScreen(page: Page, server, feed, check: Check) {
+  const { shown, tap, see, leave, visit } = walker(page, check);
+  feed.setRates('EUR', { USD: '1.25' });
+  feed.setQuote('US', 'ACME', '240.15', 'USD');
+  feed.setHits('acme', [
+    {
+      market: 'US',
+      symbol: 'ACME',
+      name: LONG_NAME,
+      type: 'stock',
+      currency: 'USD',
+    },
+  ]);
   const user = await filledUser(server);
   await page.goto(server.url);
   await see('Sign-in', 'email');
@@ -71,14 +71,29 @@ export async function visitEveryScreen(
   await holdingRow(page, 'ACME').click();
   await see('Holding', 'holding-value');
   await visit('Change size', 'edit-size', 'quantity');
+  await tap('delete-holding');
+  await see('Delete holding', 'mistake');
+  await tap('dialog-cancel');
   await leave();
   await tap('add-holding');
   await see('Add menu', 'add-manual');
-  await tap('add-manual', 'type-deposit', 'save');
+  await tap('add-manual');
+  await shown('symbol-search').fill('acme');
+  await see('Symbol search', 'symbol-hit');
+  await tap('symbol-hit', 'more-fields');
+  await see('Holding form', 'withholding');
+  await tap('type-deposit', 'save');
   await see('Holding form with errors', 'rate');
   await page.reload();
   await tap('tab-Holdings', 'add-holding', 'add-voice');
-  await see('Voice', 'sentence');
+  await see('Voice', 'record');
+  await shown('record').hover();
+  await page.mouse.down();
+  await expect(shown('record-hint')).toContainText('Let go');
+  await see('Recording', 'record');
+  await page.reload();
+  await page.mouse.up();
+  await tap('tab-Holdings', 'add-holding', 'add-voice');
   await saySentence(page, '10 shares of TSLA');
   await see('Review', 'review-row');
   await tap('edit-row');
@@ -87,6 +102,16 @@ export async function visitEveryScreen(
 
   await tap('tab-Income');
   await see('Income', 'payment-row');
+  await page
+    .getByTestId('payment-row')
+    .filter({ hasText: 'Studio' })
+    .first()
+    .click();
+  await see('Edit payment', 'scope-one');
+  await tap('remove-payment');
+  await see('Remove payment', 'dialog');
+  await tap('dialog-cancel');
+  await leave();
   await page.getByRole('tab', { name: 'Upcoming' }).click();
   await see('Upcoming', 'recurring-row');
   await visit('Payment form', 'add-income', 'amount');
@@ -111,7 +136,13 @@ export async function visitEveryScreen(
     await leave('Close');
   }
   await visit('Spending', 'open-spending', 'save');
-  await visit('Restore', 'open-restore', 'choose-file');
+  await tap('open-restore');
+  await see('Restore', 'choose-file');
+  await chooseExport(page, await overfullExport(server));
+  await see('Restore preview', 'over-limit');
+  await tap('untick-tradables', 'confirm-restore');
+  await see('Restored', 'restore-done');
+  await leave();
   await visit('Family', 'open-family', 'create-invite');
   const partner = await server.newUser({
     settings: { baseCurrency: 'EUR', monthlySpending: '900' },

@@ -6,21 +6,18 @@ import { signIn } from './signIn';
 type Server = Awaited<ReturnType<typeof startTestServer>>;
 type User = Awaited<ReturnType<Server['newUser']>>;
 
-export const startPagesServer = (env: Record<string, string> = {}) =>
+export const startPagesServer = (env: Record<string, string>) =>
   startTestServer({ env, pagesDir: PAGES_DIR });
 
-/**
- * `server` is the real one, shared by a worker's tests. A file that needs other
- * settings overrides it with `startPagesServer(env)`.
- */
+/** `server` is the real one, shared by a worker's tests, set up by `serverEnv`. */
 export const test = base.extend<
   { openAs(user: User): Promise<void>; noPageErrors: void },
-  { server: Server }
+  { server: Server; serverEnv: Record<string, string> }
 >({
+  serverEnv: [{}, { scope: 'worker' }],
   server: [
-    // Playwright reads a fixture's needs from this pattern.
-    async ({}, provide) => {
-      const server = await startPagesServer();
+    async ({ serverEnv }, provide) => {
+      const server = await startPagesServer(serverEnv);
       await provide(server);
       await server.stop();
     },

@@ -24,7 +24,8 @@ async function typeStock(symbol: string) {
 }
 
 test('an amount shows as it was understood, and a double tap saves it once', async () => {
-  const app = await renderLedger('HoldingForm', { params: { type: 'cash' } });
+  const app = await renderLedger('HoldingForm');
+  await tap('type-cash');
   await fill({ name: 'Wallet', amount: '2.500,75' });
   expect(screen.getByText('Read as 2,500.75 EUR')).toBeOnTheScreen();
 

@@ -1,8 +1,7 @@
 import type { Currency } from '@pit/core/money/currencies';
-import { HOLDING_TYPES, isTradable } from '@pit/core/schemas/holding';
+import { isTradable } from '@pit/core/schemas/holding';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '../../components/ChoiceField';
 import { CurrencyField } from '../../components/CurrencyField';
 import { FieldGroup } from '../../components/FieldGroup';
 import { FormPage } from '../../components/FormPage';
@@ -11,7 +10,7 @@ import { TextField } from '../../components/TextField';
 import type { StackParams } from '../../config/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectBaseCurrency } from '../../store/selectors/ledgerLists';
-import { holdingLooks } from '../../styles/kinds';
+import { TypeField } from './ChoiceFields';
 import { LimitNotice } from './LimitNotice';
 import { OptionalFields } from './OptionalFields';
 import { PriceField } from './PriceField';
@@ -57,7 +56,7 @@ function OpenForm(props: { params: HoldingFormParams; base: Currency }) {
 }
 
 function AllFields(editor: HoldingEditor) {
-  const { t } = useTranslation(['holdings', 'common']);
+  const { t } = useTranslation('holdings');
   const { form, stored, lookup, currency, needsPrice } = editor;
   const { type, manualValue } = form.values;
   const pricedByHand = needsPrice || lookup.status === 'unreachable';
@@ -68,16 +67,10 @@ function AllFields(editor: HoldingEditor) {
   return (
     <>
       <FieldGroup>
-        <ChoiceField
-          label={t('form.type')}
+        <TypeField
           testID="type"
           value={type}
           onChange={next => form.change(retyped(form.values, next))}
-          options={HOLDING_TYPES.map(value => ({
-            value,
-            label: t(`common:holdingType.${value}`),
-            icon: holdingLooks[value].icon,
-          }))}
         />
       </FieldGroup>
       {isTradable(type) && !(stored && isTradable(stored.type)) && (

@@ -3,31 +3,33 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ChoiceField } from '../../components/ChoiceField';
 import { IconBadge } from '../../components/IconBadge';
-import { Label } from '../../components/Label';
+import { Label, useTextScale } from '../../components/Label';
 import { TextField } from '../../components/TextField';
 import { useAppSelector } from '../../store/hooks';
 import { selectMarket } from '../../store/selectors/portfolio';
 import { selectOffline } from '../../store/selectors/session';
 import { holdingLooks } from '../../styles/kinds';
+import { MarketField } from './ChoiceFields';
 import { LookupNotice } from './LookupNotice';
 import { styles } from './styles';
 import { SymbolSearch } from './SymbolSearch';
 import type { HoldingEditor } from './useHoldingForm';
-import { marketsFor } from './values';
+
+/** With less room than this for the name, Change drops below it. */
+const NAME_WIDTH = 100;
 
 /** The instrument: found by search, or typed where no search can answer. */
 export function SymbolFields({ form, lookup, stored }: HoldingEditor) {
   const { t } = useTranslation('holdings');
   const { type, market, search, symbol, name } = form.values;
+  const scale = useTextScale();
   const offline = useAppSelector(selectOffline);
   const { quotedMarkets } = useAppSelector(selectMarket);
   const entry = quotedMarkets.length > 0 && !offline ? 'search' : 'byHand';
   const [step, setStep] = useState<'search' | 'byHand' | 'chosen'>(
     symbol ? 'chosen' : entry,
   );
-  const markets = marketsFor(type);
 
   function choose(hit: SearchHit) {
     form.change({ ...hit, currency: stored?.currency ?? hit.currency });
@@ -60,7 +62,7 @@ export function SymbolFields({ form, lookup, stored }: HoldingEditor) {
       {step === 'chosen' && !form.field('symbol').error ? (
         <View style={styles.chosen} testID="chosen-symbol">
           <IconBadge {...holdingLooks[type]} />
-          <View style={styles.grow}>
+          <View style={[styles.grow, { flexBasis: NAME_WIDTH * scale }]}>
             <Label weight="semiBold">{name || symbol}</Label>
             <Label variant="caption" tone="secondary">
               {symbol} · {t(`markets.${market}`)}
@@ -75,17 +77,7 @@ export function SymbolFields({ form, lookup, stored }: HoldingEditor) {
         </View>
       ) : (
         <>
-          {markets.length > 1 && (
-            <ChoiceField
-              {...form.field('market')}
-              label={t('form.market')}
-              testID="market"
-              options={markets.map(value => ({
-                value,
-                label: t(`markets.${value}`),
-              }))}
-            />
-          )}
+          <MarketField {...form.field('market')} type={type} testID="market" />
           <TextField
             {...form.field('symbol')}
             onChange={typed => {

@@ -46,7 +46,7 @@ export function useHoldingForm(params: HoldingFormParams, base: Currency) {
         ? unsaved.write.input
         : stored
           ? inputOf(stored)
-          : { type: params.type ?? 'stock' },
+          : { type: 'stock' },
       today,
     ),
   );

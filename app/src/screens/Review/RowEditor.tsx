@@ -1,25 +1,20 @@
-import {
-  HOLDING_TYPES,
-  isTradable,
-  type HoldingFields,
-} from '@pit/core/schemas/holding';
+import { isTradable, type HoldingFields } from '@pit/core/schemas/holding';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountField } from '../../components/AmountField';
-import { ChoiceField } from '../../components/ChoiceField';
 import { CurrencyField } from '../../components/CurrencyField';
 import { DateField } from '../../components/DateField';
 import { TextField } from '../../components/TextField';
 import { fieldError } from '../../i18n/fieldError';
-import { marketsFor, retyped, type HoldingValues } from '../HoldingForm/values';
+import { MarketField, TypeField } from '../HoldingForm/ChoiceFields';
+import { retyped, type HoldingValues } from '../HoldingForm/values';
 import { styles } from './styles';
 import type { ReviewItem } from './useReview';
 
 export function RowEditor({ values, problems, edit }: ReviewItem) {
-  const { t } = useTranslation(['holdings', 'common']);
+  const { t } = useTranslation('holdings');
   const { type } = values;
   const currency = values.currency ?? undefined;
-  const markets = marketsFor(type);
 
   function field<Name extends keyof HoldingValues & keyof HoldingFields>(
     name: Name,
@@ -45,16 +40,7 @@ export function RowEditor({ values, problems, edit }: ReviewItem) {
             autoCorrect={false}
           />
           <AmountField {...field('quantity')} label={t('form.quantity')} />
-          {markets.length > 1 && (
-            <ChoiceField
-              {...field('market')}
-              label={t('form.market')}
-              options={markets.map(value => ({
-                value,
-                label: t(`markets.${value}`),
-              }))}
-            />
-          )}
+          <MarketField {...field('market')} type={type} />
           <AmountField
             {...field('manualValue')}
             label={t('form.price')}
@@ -87,14 +73,9 @@ export function RowEditor({ values, problems, edit }: ReviewItem) {
         </>
       )}
       <TextField {...field('name')} label={t('form.name')} />
-      <ChoiceField
+      <TypeField
         {...field('type')}
-        label={t('form.type')}
         onChange={next => edit(retyped(values, next))}
-        options={HOLDING_TYPES.map(value => ({
-          value,
-          label: t(`common:holdingType.${value}`),
-        }))}
       />
     </View>
   );
