@@ -1,8 +1,9 @@
 import { Refusal } from '@pit/core/refusal';
 import type { CaptureReply } from '@pit/core/schemas/capture';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import type { CaptureCall } from '../services/backend/capture';
+import { useAbortable } from './useAbortable';
 import { useBackend } from './useBackend';
 import { useQuota } from './useQuota';
 
@@ -16,12 +17,10 @@ export function useCapture() {
   const navigation = useNavigation();
   const { quota, setQuota } = useQuota();
   const [state, setState] = useState<CaptureState>({ status: 'idle' });
-  const running = useRef<AbortController | null>(null);
-
-  useEffect(() => () => running.current?.abort(), []);
+  const running = useAbortable();
 
   function cancel() {
-    running.current?.abort();
+    running.abort();
     setState({ status: 'idle' });
   }
 
@@ -29,8 +28,7 @@ export function useCapture() {
 
   /** Gives null if the call failed or was cancelled. */
   async function read(call: CaptureCall): Promise<CaptureReply | null> {
-    running.current?.abort();
-    const { signal } = (running.current = new AbortController());
+    const signal = running.begin();
     setState({ status: 'reading' });
     try {
       const reply = await call(backend, signal);

@@ -1,3 +1,4 @@
+import { groupBy } from '@pit/core/collections';
 import type { Gap, GapKind } from '@pit/core/numbers/gaps';
 import { formatDate } from './format';
 import type { Caveat } from './homeWords';
@@ -56,3 +57,12 @@ export function wordGap(
     fix: fixOf(fix, holdingId),
   };
 }
+
+/** One caveat for each kind of gap, with the warnings first. */
+export const wordGaps = (gaps: readonly Gap[]): Caveat[] =>
+  [...groupBy(gaps, gap => gap.kind).values()]
+    .flatMap(all => (all[0] ? wordGap(all[0], all.length) : []))
+    .sort(
+      (one, other) =>
+        Number(one.tone === 'info') - Number(other.tone === 'info'),
+    );

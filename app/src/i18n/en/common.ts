@@ -2,7 +2,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  continue: 'Continue',
+
   delete: 'Delete',
   edit: 'Edit',
   save: 'Save',

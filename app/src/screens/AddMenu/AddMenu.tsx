@@ -15,7 +15,7 @@ export function AddMenu() {
   const { t } = useTranslation(['holdings', 'common']);
   const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
   const pro = useAppSelector(selectTier) === 'pro';
-  const address = `${BACKEND_URL.replace(/\/$/, '')}/import`;
+  const address = `${BACKEND_URL}/import`;
   return (
     <SheetPanel
       title={t('add')}

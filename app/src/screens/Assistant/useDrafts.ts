@@ -1,7 +1,8 @@
 import { Refusal } from '@pit/core/refusal';
 import type { Draft } from '@pit/core/schemas/assistant';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
+import { useAbortable } from '../../hooks/useAbortable';
 import { useBackend } from '../../hooks/useBackend';
 import { useQuota } from '../../hooks/useQuota';
 import { deviceLocale } from '../../i18n/locale';
@@ -24,16 +25,13 @@ export function useDrafts(kind: TextKind) {
   const dispatch = useAppDispatch();
   const { setQuota } = useQuota();
   const [drafts, setDrafts] = useState<OpenDraft[]>([]);
-  const running = useRef<AbortController | null>(null);
+  const running = useAbortable();
   // A request whose reply never came keeps its id, so it is charged once.
   const [unanswered] = useState(() => new Map<string, string>());
 
-  useEffect(() => () => running.current?.abort(), []);
-
   const call = useMutation({
     async mutationFn(subject: string) {
-      running.current?.abort();
-      const { signal } = (running.current = new AbortController());
+      const signal = running.begin();
       const id = unanswered.get(subject) ?? newId();
       unanswered.set(subject, id);
       // The server computes the figures, so it needs the latest edits.
@@ -70,7 +68,7 @@ export function useDrafts(kind: TextKind) {
     error: call.error instanceof Cancelled ? null : call.error,
     request: call.mutate,
     cancel() {
-      running.current?.abort();
+      running.abort();
       call.reset();
     },
     drop: (id: string) =>

@@ -1,9 +1,9 @@
-import { groupBy } from '@pit/core/collections';
 import type { Gap } from '@pit/core/numbers/gaps';
 import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CardSlice } from '../../components/CardList/CardSlice';
 import { CaveatList } from '../../components/CaveatList';
 import { Label } from '../../components/Label';
 import { ListRow } from '../../components/ListRow';
@@ -11,7 +11,7 @@ import { Page } from '../../components/Page';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useOpen } from '../../hooks/useOpen';
 import { useRefresh } from '../../hooks/useRefresh';
-import { wordGap } from '../../i18n/wordGap';
+import { wordGaps } from '../../i18n/wordGap';
 import { space } from '../../styles/theme';
 import { styles } from './styles';
 
@@ -39,21 +39,16 @@ type Item = { section: Section; at: number | 'title' };
 function Line({ section: { title, detail, rows }, at }: Item) {
   if (at === 'title') {
     return title ? (
-      <SectionTitle title={title} detail={detail} />
-    ) : (
-      <View style={styles.untitled} />
-    );
+      <View style={styles.title}>
+        <SectionTitle title={title} detail={detail} />
+      </View>
+    ) : null;
   }
   const row = rows[at]?.();
   return (
-    <View
-      style={[
-        styles.row,
-        at === 0 && styles.firstRow,
-        at === rows.length - 1 && styles.lastRow,
-      ]}>
+    <CardSlice first={at === 0} last={at === rows.length - 1}>
       {row && <ListRow divider={at > 0} {...row} />}
-    </View>
+    </CardSlice>
   );
 }
 
@@ -69,13 +64,6 @@ export function BreakdownPage({
   const { bottom } = useSafeAreaInsets();
   const open = useOpen();
   const { refresh } = useRefresh();
-  const caveats = [...groupBy(gaps, gap => gap.kind).values()].flatMap(all =>
-    all[0] ? wordGap(all[0], all.length) : [],
-  );
-  const warningsFirst = caveats.sort(
-    (left, right) =>
-      Number(left.tone === 'info') - Number(right.tone === 'info'),
-  );
   const items = sections
     .filter(({ rows }) => rows.length > 0)
     .flatMap((section): Item[] => [
@@ -89,12 +77,12 @@ export function BreakdownPage({
         renderItem={({ item }) => <Line {...item} />}
         getItemType={({ at }) => typeof at}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+
         ListHeaderComponent={
           <View style={styles.top}>
             {summary}
             <CaveatList
-              caveats={warningsFirst}
+              caveats={wordGaps(gaps)}
               onOpen={open}
               onRefresh={refresh}
             />

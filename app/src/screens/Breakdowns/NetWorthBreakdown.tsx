@@ -105,7 +105,10 @@ export function NetWorthBreakdown({ numbers }: { numbers: Numbers }) {
       rows: byCurrency.map(slice => () => ({
         ...figures(slice),
         title: slice.key,
-        detail: formatMoney(slice.local, slice.key),
+        detail:
+          slice.key === currency
+            ? undefined
+            : formatMoney(slice.local, slice.key),
       })),
     },
     {

@@ -1,22 +1,21 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, space } from '../../styles/theme';
 
 export const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.gutter, paddingTop: space.sm },
-  top: { gap: space.md },
+  top: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+  },
   summary: { gap: space.xs, padding: space.gutter },
   bar: { marginTop: space.md },
-  row: { backgroundColor: colors.card },
-  firstRow: {
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
+  title: {
+    marginTop: -space.sm,
+    marginBottom: -space.xs,
+    paddingHorizontal: space.gutter,
   },
-  lastRow: {
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
-  untitled: { height: space.md },
-  footnote: { marginTop: space.lg, paddingHorizontal: space.sm },
+
+  footnote: { marginTop: space.sm, paddingHorizontal: space.xxl },
   coverage: { gap: space.lg, paddingTop: space.xl },
   milestones: { flexDirection: 'row' },
   track: { position: 'absolute', top: 7, left: 0, right: 20 },

@@ -1,9 +1,7 @@
 import type { Numbers } from '@pit/core/numbers/numbers';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { Page } from '../../components/Page';
-import { Shimmer } from '../../components/Shimmer';
+import { LoadingPage } from '../../components/LoadingPage';
 import { useAppSelector } from '../../store/hooks';
 import { selectNumbers } from '../../store/selectors/numbers';
 
@@ -18,10 +16,6 @@ export const withNumbers = (
     return numbers ? (
       <Breakdown numbers={numbers} />
     ) : (
-      <Page gradient title={t(`${name}.title`)}>
-        <Card>
-          <Shimmer height={160} />
-        </Card>
-      </Page>
+      <LoadingPage title={t(`${name}.title`)} />
     );
   };

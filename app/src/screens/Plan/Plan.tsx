@@ -1,4 +1,3 @@
-import { groupBy } from '@pit/core/collections';
 import { fireOf } from '@pit/core/numbers/fire';
 import { gapsOf } from '@pit/core/numbers/gaps';
 import { baseOf } from '@pit/core/numbers/numbers';
@@ -14,7 +13,7 @@ import { useOpen } from '../../hooks/useOpen';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
 import { formatMoney } from '../../i18n/format';
-import { wordGap } from '../../i18n/wordGap';
+import { wordGaps } from '../../i18n/wordGap';
 import { useAppSelector } from '../../store/hooks';
 import { selectNumbers } from '../../store/selectors/numbers';
 import { selectSettings } from '../../store/selectors/portfolio';
@@ -30,12 +29,13 @@ export function Plan() {
   const numbers = useWhileFocused(selectNumbers);
   const settings = useAppSelector(selectSettings);
   const { rates, change } = useRates(settings);
-  const warnings = useMemo(() => {
-    const kinds = groupBy(numbers ? gapsOf(numbers) : [], gap => gap.kind);
-    return [...kinds.values()]
-      .flatMap(all => (all[0] ? wordGap(all[0], all.length) : []))
-      .filter(({ tone }) => tone === 'warning');
-  }, [numbers]);
+  const warnings = useMemo(
+    () =>
+      wordGaps(numbers ? gapsOf(numbers) : []).filter(
+        ({ tone }) => tone === 'warning',
+      ),
+    [numbers],
+  );
 
   if (!numbers) {
     return (

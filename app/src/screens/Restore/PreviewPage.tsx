@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { CardSlice } from '../../components/CardList/CardSlice';
 import { Checkbox } from '../../components/Checkbox';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -122,6 +123,7 @@ export function PreviewPage(props: Props) {
         keyExtractor={row => row.id}
         initialNumToRender={20}
         contentContainerStyle={styles.list}
+        ListHeaderComponentStyle={styles.summary}
         ListHeaderComponent={
           <>
             <FileSummary fileName={fileName} preview={preview} />
@@ -139,21 +141,18 @@ export function PreviewPage(props: Props) {
           </>
         }
         renderItem={({ item: row, index }) => (
-          <View
-            style={[
-              styles.holding,
-              index === 0 && styles.first,
-              index === rows.length - 1 && styles.last,
-            ]}>
-            <Checkbox
-              label={row.name}
-              detail={detailOf(row)}
-              value={!leftOut.has(row.id)}
-              disabled={progress !== null}
-              onChange={ticked => tick(row.id, ticked)}
-              testID="restore-holding"
-            />
-          </View>
+          <CardSlice first={index === 0} last={index === rows.length - 1}>
+            <View style={styles.holding}>
+              <Checkbox
+                label={row.name}
+                detail={detailOf(row)}
+                value={!leftOut.has(row.id)}
+                disabled={progress !== null}
+                onChange={ticked => tick(row.id, ticked)}
+                testID="restore-holding"
+              />
+            </View>
+          </CardSlice>
         )}
       />
     </Page>

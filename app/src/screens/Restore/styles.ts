@@ -1,26 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../styles/theme';
+import { space } from '../../styles/theme';
 
 export const styles = StyleSheet.create({
   stack: { gap: space.md },
+  summary: { paddingHorizontal: space.gutter },
   list: {
-    paddingHorizontal: space.gutter,
     paddingTop: space.sm,
     paddingBottom: space.lg,
   },
   remark: { paddingHorizontal: space.xs, paddingTop: space.sm },
   holding: {
-    backgroundColor: colors.card,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-  },
-  first: {
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  last: {
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
   },
   way: { flexGrow: 1 },
   ways: {

@@ -1,7 +1,8 @@
 import type { RestorePreview, RestoreReply } from '@pit/core/export/preview';
 import { LIMITS } from '@pit/core/limits';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAbortable } from '../../hooks/useAbortable';
 import { useBackend } from '../../hooks/useBackend';
 import { useRefresh } from '../../hooks/useRefresh';
 import { Cancelled, Unreachable } from '../../services/backend/errors';
@@ -27,7 +28,7 @@ export function useRestore() {
   const [result, setResult] = useState<RestoreReply | null>(null);
   const [progress, setProgress] = useState<Progress | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
-  const reading = useRef<AbortController | null>(null);
+  const reading = useAbortable();
 
   useEffect(
     () => () => {
@@ -35,7 +36,6 @@ export function useRestore() {
     },
     [file],
   );
-  useEffect(() => () => reading.current?.abort(), []);
 
   const uploadThen =
     (step: string, onCancel?: () => void) => (part: number) => {
@@ -74,12 +74,12 @@ export function useRestore() {
         setFailure(t('restore.tooLarge', { limit }));
         return;
       }
-      const stopper = (reading.current = new AbortController());
-      const onUpload = uploadThen(t('restore.checking'), () => stopper.abort());
+      const signal = reading.begin();
+      const onUpload = uploadThen(t('restore.checking'), reading.abort);
       onUpload(0);
       // The preview compares the file with the account as the server has it.
       await dispatch(flushQueue());
-      const { signal } = stopper;
+
       setPreview(await previewRestore(backend, picked, { signal, onUpload }));
     });
 

@@ -1,4 +1,3 @@
-import { countTradables } from '@pit/core/holdings/freeLimit';
 import { LIMITS } from '@pit/core/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -7,17 +6,14 @@ import { Button } from '../../components/Button';
 import { Gradient } from '../../components/Gradient';
 import { Label } from '../../components/Label';
 import { useAppSelector } from '../../store/hooks';
-import { selectPortfolio } from '../../store/selectors/portfolio';
-import { selectTier } from '../../store/selectors/session';
+import { selectFreeSlotsUsed } from '../../store/selectors/ledgerLists';
 import { styles } from './styles';
 
 export function PlanCard() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const pro = useAppSelector(selectTier) === 'pro';
-  const used = useAppSelector(state =>
-    countTradables(selectPortfolio(state).holdings),
-  );
+  const used = useAppSelector(selectFreeSlotsUsed);
+  const pro = used === null;
   return (
     <Gradient style={styles.plan} testID="plan-card">
       <View style={styles.planTexts}>

@@ -4,9 +4,10 @@ import {
   type CsvPart,
 } from '@pit/core/export/file';
 import { writePhoneCopy } from '@pit/core/export/phoneCopy';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { useAbortable } from '../../hooks/useAbortable';
 import { useBackend } from '../../hooks/useBackend';
 import { formatQuantity } from '../../i18n/format';
 import { Unreachable } from '../../services/backend/errors';
@@ -49,8 +50,7 @@ export function useExport() {
   const dispatch = useAppDispatch();
   const backend = useBackend();
   const [status, setStatus] = useState<ExportStatus | null>(null);
-  const running = useRef<AbortController | null>(null);
-  useEffect(() => () => running.current?.abort(), []);
+  const running = useAbortable();
 
   /** Null when the server cannot be reached, or lacks a queued change. */
   async function fromServer(kind: ExportKind, signal: AbortSignal) {
@@ -111,10 +111,10 @@ export function useExport() {
   }
 
   async function run(kind: ExportKind) {
-    if (running.current) {
+    if (status?.tone === 'busy') {
       return;
     }
-    const { signal } = (running.current = new AbortController());
+    const signal = running.begin();
     const outcome = await outcomeOf(kind, signal).catch(
       (error: Error): ExportStatus => ({
         tone: 'danger',
@@ -122,14 +122,12 @@ export function useExport() {
       }),
     );
     if (!signal.aborted) {
-      running.current = null;
       setStatus(outcome);
     }
   }
 
   function cancel() {
-    running.current?.abort();
-    running.current = null;
+    running.abort();
     setStatus(null);
   }
 

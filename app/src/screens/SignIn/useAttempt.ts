@@ -6,8 +6,7 @@ export function useAttempt<Input = void>(
 ) {
   const { mutate, reset, isPending, isSuccess, error } = useMutation({
     mutationFn: run,
-    // Offline it should fail and say so, not wait.
-    networkMode: 'always',
+
     gcTime: 0,
   });
   return {

@@ -5,8 +5,7 @@ import { CurrencyField } from '../../components/CurrencyField';
 import { FieldGroup } from '../../components/FieldGroup';
 import { FormPage } from '../../components/FormPage';
 import { Label } from '../../components/Label';
-import { Page } from '../../components/Page';
-import { Shimmer } from '../../components/Shimmer';
+import { LoadingPage } from '../../components/LoadingPage';
 import { useForm } from '../../hooks/useForm';
 import { useOpenedRevision } from '../../hooks/useOpenedRevision';
 import { useWrite } from '../../hooks/useWrite';
@@ -60,8 +59,6 @@ export function SpendingScreen() {
   return useAppSelector(selectLoaded) ? (
     <SpendingForm />
   ) : (
-    <Page title={t('general.spending')}>
-      <Shimmer height={180} />
-    </Page>
+    <LoadingPage title={t('general.spending')} />
   );
 }

@@ -5,9 +5,9 @@ export interface Outgoing {
   /** Under `/api`. */
   path: string;
   query?: Record<string, string | undefined>;
-  /** Sent as JSON, unless it is `FormData` or has a `contentType`. */
+  /** Sent as JSON, unless it is `FormData`. */
   body?: unknown;
-  contentType?: string;
+
   token?: string;
   timeoutMs: number;
   signal?: AbortSignal;
@@ -25,18 +25,11 @@ export type Transport = (request: Outgoing) => Promise<Incoming>;
 
 export function httpTransport(serverUrl: string): Transport {
   const http = axios.create({
-    baseURL: `${serverUrl.replace(/\/+$/, '')}/api`,
+    baseURL: `${serverUrl}/api`,
     responseType: 'text',
     validateStatus: null,
   });
-  return async ({
-    body,
-    contentType,
-    token,
-    onUpload,
-    onDownload,
-    ...call
-  }) => {
+  return async ({ body, token, onUpload, onDownload, ...call }) => {
     const { status, data } = await http.request<string>({
       method: call.method,
       url: call.path,
@@ -48,10 +41,8 @@ export function httpTransport(serverUrl: string): Transport {
         ...(body instanceof FormData && {
           'Content-Type': 'multipart/form-data',
         }),
-        ...(contentType && { 'Content-Type': contentType }),
       },
-      // axios would parse and rewrite a text that is labelled as JSON.
-      ...(contentType && { transformRequest: [] }),
+
       timeout: call.timeoutMs,
       signal: call.signal,
       onUploadProgress: onUpload && (event => onUpload(event.progress ?? 0)),
