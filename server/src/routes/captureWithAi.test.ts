@@ -84,6 +84,14 @@ test('the model’s rows are checked like any other input', async () => {
   ]);
 });
 
+test.each(['GBX', 'GBp'])('a price in %s becomes pounds', async currency => {
+  const row = { symbol: 'SMP.L', price: '450', cost: '400.5', currency };
+  ai.reply = JSON.stringify({ rows: [row] });
+  expect((await upload()).body.rows).toMatchObject([
+    { currency: 'GBP', manualValue: '4.5', cost: '4.005', doubts: [] },
+  ]);
+});
+
 test('the same request is charged once', async () => {
   const requestId = randomUUID();
   await upload({ requestId });

@@ -9,7 +9,7 @@ const SPELLINGS: [Currency, RegExp][] = [
   ['SGD', /\bS\$|\bsingapore dollars?\b/i],
   ['TWD', /\bNT\$|\btaiwan dollars?\b/i],
   ['BRL', /\bR\$|\breais\b/i],
-  ['USD', /(US)?\$|\b(us )?(dollars?|bucks)\b|美元/i],
+  ['USD', /(US)?\$|\b(us |american )?(dollars?|bucks)\b|美元/i],
   ['EUR', /€|\beuros?\b|欧元/i],
   ['GBP', /£|\b(british )?pounds?( sterling)?\b/i],
   ['CHF', /\b(swiss )?francs?\b/i],
@@ -21,6 +21,9 @@ const SPELLINGS: [Currency, RegExp][] = [
   ['DKK', /\bdanish kroner\b/i],
   ['PLN', /\b(polish )?zlotys?\b/i],
 ];
+
+/** Before a plain "pounds" or "dollars", it names another country's. */
+const NATIONALITY = /[a-z]{3}(an|ani|ese) $/i;
 
 /** The currency that a text names by code, sign or word, and how it does. */
 export function currencyIn(
@@ -34,9 +37,12 @@ export function currencyIn(
     return { currency: code.toUpperCase() as Currency, written: code };
   }
   for (const [currency, spelling] of SPELLINGS) {
-    const written = spelling.exec(text)?.[0];
-    if (written) {
-      return { currency, written };
+    const found = spelling.exec(text);
+    if (found) {
+      const isForeign =
+        /^(dollar|pound|franc|rupee)/i.test(found[0]) &&
+        NATIONALITY.test(text.slice(0, found.index));
+      return isForeign ? undefined : { currency, written: found[0] };
     }
   }
   return undefined;

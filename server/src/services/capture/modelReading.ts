@@ -1,4 +1,6 @@
-import { holdingTypeSchema } from '@pit/core/schemas/holding';
+import { Dec } from '@pit/core/money/decimal';
+import * as field from '@pit/core/schemas/fields';
+import { holdingTypeSchema, isTradable } from '@pit/core/schemas/holding';
 import { MARKETS } from '@pit/core/schemas/market';
 import { reviewRowSchema } from '@pit/core/schemas/review';
 import { parse } from 'lossless-json';
@@ -6,6 +8,7 @@ import { z } from 'zod';
 import { askModel } from '../ai/chat';
 import { unusableReply } from '../ai/endpointCall';
 import type { Context } from '../context';
+import { unitOf } from '../csvImport/currencies';
 import type { Reading } from './reading';
 
 const MAX_ROWS = 200;
@@ -18,7 +21,7 @@ Reply with JSON alone: {"rows": [...]}, one row for each holding, and none for t
 - for a stock, fund or crypto: symbol, market (${MARKETS.join(', ')}; CNFUND is for unlisted Chinese funds), quantity, price (the current price of one unit) and cost (what was paid for one unit)
 - for cash, a deposit or property: amount
 - for a deposit: rate (percent a year) and maturity (YYYY-MM-DD)
-- currency: the ISO 4217 code of the price or amount
+- currency: the ISO 4217 code of the price or amount, or GBX for a price in pence
 - doubts: the names of the fields that were hard to read or that you inferred
 Write numbers as strings with a decimal point and no grouping, such as "1250.5". Keep the leading zeros of symbols. Leave out what is not stated, and calculate nothing.`;
 
@@ -54,7 +57,7 @@ type ModelRow = z.infer<typeof replySchema>['rows'][number];
 function readingOf(row: ModelRow): Reading {
   const { market, price, amount, manualValue, ...fields } = row;
   const type = holdingTypeSchema.safeParse(row.type?.toLowerCase()).data;
-  const isAmount = type === 'cash' || type === 'deposit' || type === 'property';
+  const isAmount = type && !isTradable(type);
   const doubts = [...(row.doubts ?? []), ...(row.type && !type ? ['type'] : [])]
     .map(name => (name === 'price' || name === 'amount' ? 'manualValue' : name))
     .flatMap(
@@ -66,6 +69,22 @@ function readingOf(row: ModelRow): Reading {
     exchange: market,
     manualValue: (isAmount ? amount : price) ?? manualValue,
     doubts,
+  };
+}
+
+function inPounds(reading: Reading): Reading {
+  if (unitOf(reading.currency ?? '') !== 'GBX') {
+    return reading;
+  }
+  const pounds = (pence?: string) =>
+    field.figure.safeParse(pence).success
+      ? new Dec(pence!).div(100).toFixed()
+      : pence;
+  return {
+    ...reading,
+    currency: 'GBP',
+    manualValue: pounds(reading.manualValue),
+    cost: pounds(reading.cost),
   };
 }
 
@@ -86,6 +105,6 @@ export async function readByModel(
 ): Promise<Reading[]> {
   const reply = await askModel(context, { system: INSTRUCTIONS, ...input });
   return rowsIn(reply)
-    .map(readingOf)
+    .map(row => inPounds(readingOf(row)))
     .filter(({ symbol, name, manualValue }) => symbol || name || manualValue);
 }

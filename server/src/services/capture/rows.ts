@@ -50,7 +50,7 @@ function rowOf(reading: Reading, source: Source): ReviewRow {
   const { fields, doubts } = checked(reading);
   const { symbol, name, quantity, currency, manualValue, cost } = fields;
   const stamp = { id: randomUUID(), source };
-  if (type === 'cash' || type === 'deposit' || type === 'property') {
+  if (type && !isTradable(type)) {
     const { rate, maturity } = fields;
     return {
       ...stamp,

@@ -12,6 +12,12 @@ test.each([
   ['twelve shares of Apple', { name: 'Apple', quantity: '12' }],
   ['half a bitcoin', { symbol: 'BTC', quantity: '0.5' }],
   ['5,000 euros in cash', cash('5000', 'EUR')],
+  ['2.5m euros in cash', cash('2500000', 'EUR')],
+  ['2 bn yen in cash', cash('2000000000', 'JPY')],
+  ['10 lakh rupees in cash', cash('1000000', 'INR')],
+  ['90 American dollars in cash', cash('90', 'USD')],
+  ['3000 Egyptian pounds in cash', cash('3000', undefined)],
+  ['a flat for rent worth 90,000 euros', { manualValue: '90000' }],
   [
     'a 12,000 euro deposit at 3 percent',
     { type: 'deposit', manualValue: '12000', currency: 'EUR', rate: '3' },
@@ -62,6 +68,8 @@ test('reads several holdings in one sentence', () => {
 test.each([
   ['12.000 euros in cash', 'manualValue'],
   ['500 dollars of bitcoin', 'quantity'],
+  ['0700 200 shares', 'quantity'],
+  ['a 2 year deposit of 5000 euros at 4 percent', 'maturity'],
   ['a 900 euro deposit at 3% until next May', 'maturity'],
 ])('marks what "%s" leaves open', (sentence, field) => {
   expect(readSentence(sentence)[0].doubts).toEqual([field]);
@@ -73,6 +81,8 @@ test.each([
   'I sold 5 shares of Apple',
   'two three shares of Apple',
   '-5 shares of Apple',
+  'my pension is 1,200 euros',
+  'I earn 3000 dollars a month from my flat',
   '',
 ])('finds nothing in "%s"', sentence => {
   expect(readSentence(sentence)).toEqual([]);

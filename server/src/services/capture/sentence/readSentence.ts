@@ -8,6 +8,9 @@ const NUMBER =
   /(?<![\p{L}\d.,])(?:[1-9]\d{0,2}(?: \d{3})+(?!\d)|\d+|(?=\.\d))(?:[.,']\d+)*(?!\p{L}{1,2}\b)/u;
 const RATE = /(\d+(?:[.,]\d+)?) ?(?:%|per ?cent\b)/i;
 const DATE = /\b\d{4}-\d\d-\d\d\b/;
+const TERM = /\b\d+[ -](?:year|month)s?\b/i;
+const INCOME =
+  /\b(rent|pension|salary|income|dividends?|monthly|(a|per|each|every) month)\b/i;
 
 /** "… and 5 …" starts another holding, once number words are figures. */
 const NEXT_HOLDING =
@@ -39,29 +42,34 @@ const COINS = new Map([
 const capitalised = (text: string) =>
   text.charAt(0).toUpperCase() + text.slice(1);
 
-/** English writes "5,000", so only "5.000" is left open. */
+/** English writes "5,000", so "5.000" is left open. "0700" may be a code. */
 function figureIn(text: string) {
   const written = NUMBER.exec(text)?.[0] ?? '';
   const number = readTypedNumber(written, '.');
   return {
     written,
     value: number.status === 'read' ? number.value : undefined,
-    sure: !/^[1-9]\d{0,2}\.\d{3}$/.test(written),
+    sure: !/^[1-9]\d{0,2}\.\d{3}$|^0\d/.test(written),
   };
 }
 
 function readAmount(clause: string, money: boolean): Reading[] {
   const [rateText = '', rate] = RATE.exec(clause) ?? [];
   const maturity = DATE.exec(clause)?.[0];
-  const rest = clause.replace(rateText, ' ').replace(DATE, ' ');
+  const rest = clause
+    .replace(rateText, ' ')
+    .replace(DATE, ' ')
+    .replace(TERM, ' ');
   const { written, value, sure } = figureIn(rest);
   const [said, word] = KINDS.find(([, words]) => words.test(clause)) ?? [];
-  if (!value || !(said || money)) {
+  const alone = !NUMBER.test(rest.replace(written, ' '));
+  const isIncome =
+    alone && !rate && INCOME.test(clause) && !/\bworth\b/i.test(clause);
+  if (!value || !(said || money) || isIncome) {
     return [];
   }
   const savings = said === 'deposit' && !rate && /savings/i.test(clause);
   const type = savings ? 'cash' : (said ?? (rate ? 'deposit' : 'cash'));
-  const alone = !NUMBER.test(rest.replace(written, ' '));
   const dated = /\b(until|matur\w+|due|years?|months?)\b/i.test(
     clause.replace(/\b(a|per) year\b/i, ''),
   );

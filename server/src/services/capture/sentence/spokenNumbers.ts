@@ -12,9 +12,12 @@ const SCALES = new Map([
   ['thousand', 1e3],
   ['k', 1e3],
   ['grand', 1e3],
+  ['lakh', 1e5],
   ['million', 1e6],
   ['m', 1e6],
+  ['crore', 1e7],
   ['billion', 1e9],
+  ['bn', 1e9],
 ]);
 const FRACTIONS = new Map([
   ['half', '0.5'],
@@ -32,7 +35,7 @@ const FIGURE = '(?<![\\p{L}\\d.,])(?:\\d+(?:[.,]\\d+)*|\\.\\d+)';
 
 /** A run of number words, which may start with a figure, as in "1.5 million". */
 const SPOKEN = new RegExp(
-  `(?:${FIGURE}(?: ?k\\b| grand\\b|(?<=[$€£].+)m\\b|(?=[ -](?:and a )?(?:${WORD})\\b))|\\b(?:an? |point )?(?:${WORD})\\b)` +
+  `(?:${FIGURE}(?: ?k\\b|bn\\b| grand\\b|(?<=[$€£].+)m\\b|m(?= (?:euro|dollar|pound))|(?=[ -](?:and a )?(?:${WORD})\\b))|\\b(?:an? |point )?(?:${WORD})\\b)` +
     `(?:${LINK}(?:${WORD}|grand)\\b)*(?: (?:of )?an?\\b)?`,
   'giu',
 );
