@@ -1,11 +1,14 @@
-import { priceIn, quoteDay } from '@pit/core/holdings/units';
+import { oldestFirst, priceIn, quoteDay } from '@pit/core/holdings/units';
 import { Dec } from '@pit/core/money/decimal';
-import type { Instrument, Quote } from '@pit/core/schemas/market';
-import { addDays } from '@pit/core/time/calendar';
+import type { Instrument, Quote, Split } from '@pit/core/schemas/market';
+import { addDays, daysBetween } from '@pit/core/time/calendar';
 import type { EventAnswer, EventAnswers } from '../../feeds/events';
 import type { QuoteAnswer } from '../../feeds/quotes';
 import type { Stored } from './instruments';
 import { attemptAfter, dayOf, type Want } from './schedule';
+
+/** For this long, a source may still withdraw a split, or move it this far. */
+const SPLIT_SETTLES_DAYS = 14;
 
 export const neverFetched = ({ market, symbol }: Want): Stored => ({
   record: {
@@ -85,6 +88,19 @@ function merged<Event>(
   return [...stored.filter(event => dateOf(event) < start), ...answer.events];
 }
 
+/** Quantities rest on a settled split, so it outlives a reply that lacks it. */
+function mergedSplits(stored: Split[], answer: EventAnswer<Split>, now: Date) {
+  const listed = merged(stored, answer, each => each.date);
+  const settled = stored.filter(
+    ({ date }) =>
+      daysBetween(date, dayOf(now)) > SPLIT_SETTLES_DAYS &&
+      listed.every(
+        other => Math.abs(daysBetween(date, other.date)) > SPLIT_SETTLES_DAYS,
+      ),
+  );
+  return oldestFirst([...listed, ...settled]);
+}
+
 /** Notes whether dividends can come, so that the app can say if they cannot. */
 export function withDividendSource(stored: Stored, exists: boolean): Stored {
   const record: Instrument = { ...stored.record, noDividendSource: true };
@@ -109,7 +125,7 @@ export function withEvents(
     record: {
       ...record,
       dividends: merged(record.dividends, dividends, each => each.exDate),
-      splits: merged(record.splits, splits, each => each.date),
+      splits: mergedSplits(record.splits, splits, now),
       eventsFetchedAt: failed ? record.eventsFetchedAt : now.toISOString(),
     },
     schedule: {

@@ -60,6 +60,23 @@ test('a jump is checked against the events, so a split moves no value', async ()
   expect(await worthOf(user)).toBe('8000.00');
 });
 
+test.each([
+  [14, '2000.00'],
+  [15, '8000.00'],
+])(
+  'a split that a reply lacks after %i days leaves %s',
+  async (days, worth) => {
+    const user = await holderAt800();
+    world.passDays(1);
+    splitToday();
+    await user.instrument();
+    world.passDays(days);
+    world.feed.setEvents('US', 'A', {});
+    await user.instrument();
+    expect(await worthOf(user)).toBe(worth);
+  },
+);
+
 test('a jump waits while the events cannot be fetched', async () => {
   const user = await holderAt800();
   world.passDays(1);
