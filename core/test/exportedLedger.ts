@@ -4,6 +4,7 @@ import type { Ledger } from '../src/portfolio';
 import { DEFAULT_SETTINGS } from '../src/schemas/settings';
 import { writeSchema } from '../src/schemas/write';
 import { openDraft } from '../src/writes/draft';
+import { idNumber } from './inputs';
 
 export const NO_MARKET = { instruments: {}, rates: null, quotedMarkets: [] };
 
@@ -13,9 +14,6 @@ export const EMPTY_LEDGER: Ledger = {
   payments: [],
   series: [],
 };
-
-export const idAt = (index: number) =>
-  `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
 
 /** The ledger after these writes, all made at `instant`. */
 export function after(ledger: Ledger, instant: string, ...writes: object[]) {
@@ -28,7 +26,7 @@ export function after(ledger: Ledger, instant: string, ...writes: object[]) {
 
 const put = (op: string, index: number, input: object) => ({
   op,
-  id: idAt(index),
+  id: idNumber(index),
   input: { name: `No. ${index}`, currency: 'EUR', ...input },
 });
 

@@ -4,12 +4,12 @@ import {
   after,
   contentOf,
   EMPTY_LEDGER,
-  idAt,
   NO_MARKET,
   putDeposit,
   putRent,
   putStock,
 } from '../../test/exportedLedger';
+import { idNumber } from '../../test/inputs';
 import { byId, overlaid } from '../collections';
 import { movesOver } from '../history/moves';
 import { takeSnapshot } from '../history/snapshot';
@@ -52,7 +52,7 @@ function restored(from, into) {
 
 const remove = (op: string, index: number, more = {}) => ({
   op,
-  id: idAt(index),
+  id: idNumber(index),
   ...more,
 });
 
@@ -72,7 +72,7 @@ describe('a merge', () => {
     const sold = after(start, day(2), remove('deleteHolding', 1));
     expect(merge(sold, start).holdings).toEqual([]);
     expect(merge(start, sold).holdings).toMatchObject([
-      { id: idAt(1), deletedAt: null, deletedOn: null, revision: 3 },
+      { id: idNumber(1), deletedAt: null, deletedOn: null, revision: 3 },
     ]);
   });
 
@@ -102,9 +102,9 @@ describe('a merge', () => {
   });
 
   it('leaves an unticked holding’s income out with it', () => {
-    const full = after(start, day(2), putRent(3, { holdingId: idAt(2) }));
-    expect(merge(full, EMPTY_LEDGER, [idAt(2)])).toMatchObject({
-      holdings: [{ id: idAt(1) }],
+    const full = after(start, day(2), putRent(3, { holdingId: idNumber(2) }));
+    expect(merge(full, EMPTY_LEDGER, [idNumber(2)])).toMatchObject({
+      holdings: [{ id: idNumber(1) }],
       series: [],
       payments: [],
     });
@@ -162,7 +162,7 @@ describe('a merge', () => {
         .record({
           amount,
           recurring: fc.boolean(),
-          holdingId: fc.option(index(1).map(idAt)),
+          holdingId: fc.option(index(1).map(idNumber)),
         })
         .chain(more => index(5).map(at => putRent(at, more))),
       fc
@@ -223,7 +223,7 @@ describe('the limits', () => {
   it('count the account’s own holdings, less those unticked', () => {
     const preview = previewFor(stocks(1, 10), stocks(9, 9));
     expect(freeLimitOf(preview, 'free')).toEqual({ count: 17, over: 2 });
-    expect(freeLimitOf(preview, 'free', new Set([idAt(1)])).over).toBe(1);
+    expect(freeLimitOf(preview, 'free', new Set([idNumber(1)])).over).toBe(1);
     expect(freeLimitOf(preview, 'pro').over).toBe(0);
   });
 
@@ -237,7 +237,7 @@ describe('the limits', () => {
   it('refuse a 5,001st holding', () => {
     const holdings = Array.from({ length: 5000 }, (_, at) => ({
       ...start.holdings[0],
-      id: idAt(100 + at),
+      id: idNumber(100 + at),
     }));
     const own = { ...EMPTY_LEDGER, holdings };
     const file = stocks(1, 1);

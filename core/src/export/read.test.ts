@@ -4,11 +4,11 @@ import {
   after,
   contentOf,
   EMPTY_LEDGER,
-  idAt,
   putDeposit,
   putRent,
   putStock,
 } from '../../test/exportedLedger';
+import { idNumber } from '../../test/inputs';
 import { writePhoneCopy } from './phoneCopy';
 import { readExport } from './read';
 import { isWholeExport, writeExport } from './write';
@@ -91,13 +91,23 @@ describe('a record that is wrong under a right checksum', () => {
     ['holdings', 0, { mistake: true }, 'both deleted and not'],
     ['holdings', 0, { revision: 2 ** 31 - 1 }, 'revision'],
     ['holdings', 0, { updatedAt: '0000-01-01T00:00:00Z' }, 'before 1900'],
-    ['holdings', 1, { id: idAt(1) }, 'holdings.1 repeats an id'],
+    ['holdings', 1, { id: idNumber(1) }, 'holdings.1 repeats an id'],
     ['holdings', 1, { manualValue: null }, 'must have an amount'],
     ['holdings', 1, { terms: [] }, 'no rate'],
-    ['series', 0, { holdingId: idAt(9) }, 'holding that is not in the file'],
-    ['payments', 0, { holdingId: idAt(9) }, 'holding that is not in the file'],
-    ['payments', 0, { seriesId: idAt(9) }, 'entry that is not in the file'],
-    ['payments', 0, { id: idAt(3) }, 'id of a recurring entry'],
+    [
+      'series',
+      0,
+      { holdingId: idNumber(9) },
+      'holding that is not in the file',
+    ],
+    [
+      'payments',
+      0,
+      { holdingId: idNumber(9) },
+      'holding that is not in the file',
+    ],
+    ['payments', 0, { seriesId: idNumber(9) }, 'entry that is not in the file'],
+    ['payments', 0, { id: idNumber(3) }, 'id of a recurring entry'],
     ['payments', 0, { amount: '-30' }, 'negative'],
     ['payments', 1, { id: ledger.payments[0].id }, 'repeats an id'],
     ['snapshots', 0, { rates: { EUR: '0' } }, 'exchange rate'],

@@ -2,7 +2,7 @@ import { v5 as uuidFrom } from 'uuid';
 import { countTradables } from '../holdings/freeLimit';
 import { inputOf } from '../holdings/toInput';
 import { LIMITS } from '../limits';
-import { Dec } from '../money/decimal';
+import { sameFigure } from '../money/decimal';
 import type { Tier } from '../schemas/account';
 import {
   holdingInputSchema,
@@ -52,9 +52,6 @@ const FIGURES = [
   'withholdingPercent',
 ] as const;
 const TEXTS = ['name', 'manualValueOn', 'maturity', 'heldSince'] as const;
-
-const sameFigure = (left?: string | null, right?: string | null) =>
-  left && right ? new Dec(left).eq(right) : !left && !right;
 
 const changesNothing = (input: HoldingInput, before: HoldingInput) =>
   FIGURES.every(name => sameFigure(input[name], before[name])) &&

@@ -20,6 +20,12 @@ export function sum(values: Iterable<Decimal.Value>): Dec {
   return total;
 }
 
+/** Equal in value, or both absent. */
+export const sameFigure = (
+  left: string | null | undefined,
+  right: string | null | undefined,
+): boolean => (left && right ? new Dec(left).eq(right) : !left && !right);
+
 /** Rounds first, so that a tiny loss reads "0.00" and not "-0.00". */
 const fixed = (value: Decimal.Value, places: number): string =>
   new Dec(value).toDecimalPlaces(places).toFixed(places);

@@ -1,4 +1,3 @@
-import { Dec } from '../money/decimal';
 import { Refusal } from '../refusal';
 import type { WriteTarget } from '../schemas/write';
 import { addDays } from '../time/calendar';
@@ -23,11 +22,6 @@ export function typedDay(typedOn: string | undefined, today: string): string {
   }
   return typedOn ?? today;
 }
-
-export const sameFigure = (
-  left: string | null | undefined,
-  right: string | null | undefined,
-): boolean => (left && right ? new Dec(left).eq(right) : !left && !right);
 
 export const recordOf = (target: WriteTarget) =>
   target.holding ?? target.series ?? target.payment;

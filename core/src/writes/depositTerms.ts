@@ -1,7 +1,7 @@
 import { openedOn } from '../holdings/positions';
+import { sameFigure } from '../money/decimal';
 import type { DepositTerms, Holding, HoldingInput } from '../schemas/holding';
 import { earlierOf } from '../time/calendar';
-import { sameFigure } from './checks';
 
 function withTerms(terms: DepositTerms[], next: DepositTerms): DepositTerms[] {
   const kept = terms.filter(({ from }) => from < next.from);

@@ -4,7 +4,7 @@ import { priceAfter, withSplits } from '../holdings/splits';
 import { instrumentKeyOf, normalizeSymbol } from '../holdings/symbols';
 import { knownSplits, priceIn, storable, unitsDay } from '../holdings/units';
 import type { BookingTime } from '../income/reconcile';
-import { Dec } from '../money/decimal';
+import { Dec, sameFigure } from '../money/decimal';
 import type { MarketData } from '../portfolio';
 import { stampAfter } from '../records';
 import {
@@ -13,7 +13,7 @@ import {
   type HoldingInput,
 } from '../schemas/holding';
 import { earlierOf, laterOf } from '../time/calendar';
-import { refuseFuture, sameFigure, typedDay } from './checks';
+import { refuseFuture, typedDay } from './checks';
 import { termsAfter } from './depositTerms';
 import {
   refuseNegativePosition,

@@ -1,5 +1,5 @@
 import { seriesBookings } from '../income/reconcile';
-import { roundMoney } from '../money/decimal';
+import { roundMoney, sameFigure } from '../money/decimal';
 import type { LedgerChanges } from '../portfolio';
 import { revised, stampAfter } from '../records';
 import {
@@ -9,7 +9,7 @@ import {
   type Series,
 } from '../schemas/payment';
 import { earlierOf, monthOf } from '../time/calendar';
-import { invalid, sameFigure, typedDay } from './checks';
+import { invalid, typedDay } from './checks';
 import type { WriteContext } from './holdingWrites';
 
 /** A series' past terms after an edit that applies from `month` on. */

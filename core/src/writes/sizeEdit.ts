@@ -5,11 +5,11 @@ import {
   type TypedTotal,
 } from '../holdings/positions';
 import { LATEST, quantityIn, unitsDay } from '../holdings/units';
-import { Dec, ZERO } from '../money/decimal';
+import { Dec, sameFigure, ZERO } from '../money/decimal';
 import type { Holding, HoldingInput } from '../schemas/holding';
 import type { Split } from '../schemas/market';
 import { compareDates } from '../time/calendar';
-import { invalid, sameFigure } from './checks';
+import { invalid } from './checks';
 
 /** What rounding to 18 places can leave behind after a reverse split. */
 const DUST = '-1e-15';
