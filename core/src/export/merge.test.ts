@@ -94,6 +94,18 @@ describe('a merge', () => {
     expect(merge(start, removed).payments).toEqual([]);
   });
 
+  it('brings no Payment back under a holding that stays a mistake', () => {
+    const paid = after(
+      start,
+      day(2),
+      putRent(3, { holdingId: idNumber(1), recurring: false }),
+    );
+    const [sold, mistaken] = [false, true].map(mistake =>
+      after(paid, day(3), remove('deleteHolding', 1, { mistake })),
+    );
+    expect(merge(sold, mistaken).payments).toEqual([]);
+  });
+
   it('does not count a Payment beside the series that it became', () => {
     const once = after(start, day(2), putRent(3, { recurring: false }));
     const monthly = after(once, day(3), putRent(3));

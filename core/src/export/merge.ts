@@ -1,5 +1,4 @@
 import { byId, overlaid } from '../collections';
-import { instrumentKeyOf } from '../holdings/symbols';
 import { isAutomatic } from '../income/reconcile';
 import { isLive } from '../records';
 import type { Holding } from '../schemas/holding';
@@ -7,7 +6,7 @@ import type { Payment, Series } from '../schemas/payment';
 import type { Settings } from '../schemas/settings';
 import type { Snapshot } from '../schemas/snapshot';
 import { addDays } from '../time/calendar';
-import { isBookedDividend, underOldName } from '../writes/symbolChange';
+import { ofOtherSymbols } from '../writes/symbolChange';
 import type { ExportedRecords } from './file';
 
 type Stamped = Holding | Series | Payment;
@@ -72,26 +71,6 @@ function winners<Item extends Stamped>(
       return record;
     }
     return isLive(record) && wins(record, mine) ? over(record, mine) : [];
-  });
-}
-
-/** One side's dividends of a symbol that the merged holding does not have. */
-function ofOtherSymbols(
-  side: Pick<RestoreTarget, 'holdings' | 'payments'>,
-  merged: ReadonlyMap<string, Holding>,
-): Payment[] {
-  const outdated = byId(
-    side.holdings.filter(
-      holding =>
-        instrumentKeyOf(holding) !==
-        instrumentKeyOf(merged.get(holding.id) ?? holding),
-    ),
-  );
-  return side.payments.flatMap(paid => {
-    const old = outdated.get(paid.holdingId ?? '');
-    return old && isBookedDividend(paid)
-      ? { ...paid, ...underOldName(paid, old) }
-      : [];
   });
 }
 
@@ -171,7 +150,8 @@ export function mergeExport(
   const merged = byId([...target.holdings, ...holdings]);
   const payments = winners(
     overlaid(file.payments, ofOtherSymbols(file, merged)).filter(
-      ({ id, holdingId, seriesId }) =>
+      ({ id, holdingId, seriesId, deletedAt }) =>
+        (deletedAt || !merged.get(holdingId ?? '')?.mistake) &&
         !leftOut.has(holdingId ?? '') &&
         !skipped.has(seriesId ?? '') &&
         !ownSeries.has(id),

@@ -1,7 +1,7 @@
 import { withSplits } from '../holdings/splits';
 import { knownSplits } from '../holdings/units';
 import { roundMoney } from '../money/decimal';
-import { revised, stampAfter } from '../records';
+import { isLive, revised, stampAfter } from '../records';
 import type { Holding } from '../schemas/holding';
 import type { Instrument } from '../schemas/market';
 import type { Payment, Series } from '../schemas/payment';
@@ -19,6 +19,9 @@ export interface BookingTime {
 /** Made by the product and not touched by the user, so it may be recomputed. */
 export const isAutomatic = (payment: Payment): boolean =>
   !payment.edited && payment.origin !== 'manual';
+
+export const isBookedDividend = (payment: Payment): boolean =>
+  payment.kind === 'dividend' && isAutomatic(payment) && isLive(payment);
 
 const differs = (payment: Payment, booking: Booking) =>
   Boolean(payment.deletedAt) ||

@@ -14,7 +14,9 @@ import type { Payment } from '../schemas/payment';
 import { earlierOf, laterOf } from '../time/calendar';
 import { typedDay } from './checks';
 import { nextHolding } from './nextHolding';
+import { restated } from './sizeEdit';
 import { dividendsOfOldSymbol } from './symbolChange';
+import { rescaledDividends } from './unlistedDividends';
 import type { WorkingLedger } from './workingLedger';
 
 export interface WriteContext {
@@ -34,6 +36,32 @@ export function rebooked(
   return [...changed, ...holdingBookings(holding, instrument, payments, time)];
 }
 
+/** The changes to booked dividends that the feed cannot work out again. */
+function dividendsAfterEdit(
+  context: WriteContext,
+  stored: Holding,
+  holding: Holding,
+): Payment[] {
+  const { ledger, market, time } = context;
+  const booked = ledger.payments.under(stored.id);
+  const rescaled = (before: Holding, payments: Payment[]) =>
+    rescaledDividends(
+      before,
+      holding,
+      instrumentOf(holding, market),
+      payments,
+      time.at,
+    );
+  const shown = withSplits(stored, instrumentOf(stored, market));
+  if (instrumentKeyOf(stored) === instrumentKeyOf(holding)) {
+    return rescaled(shown, booked);
+  }
+  // What the old symbol has paid counts, whether or not the job has booked it.
+  const paid = overlaid(booked, rebooked(context, stored));
+  const old = dividendsOfOldSymbol(stored, holding, paid, market, time.at);
+  return [...old, ...rescaled(restated(shown, time.today), old)];
+}
+
 export function putHolding(
   context: WriteContext,
   id: string,
@@ -42,13 +70,11 @@ export function putHolding(
   const { ledger, market, time } = context;
   const stored = ledger.holdings.get(id);
   const holding = nextHolding(id, stored, input, market, time);
-  if (!stored || instrumentKeyOf(stored) === instrumentKeyOf(holding)) {
-    return { holdings: [holding], payments: rebooked(context, holding) };
-  }
-  // What the old symbol has paid counts, whether or not the job has booked it.
-  const paid = overlaid(ledger.payments.under(id), rebooked(context, stored));
-  const old = dividendsOfOldSymbol(stored, holding, paid, market, time.at);
-  return { holdings: [holding], payments: rebooked(context, holding, old) };
+  const payments = stored ? dividendsAfterEdit(context, stored, holding) : [];
+  return {
+    holdings: [holding],
+    payments: rebooked(context, holding, payments),
+  };
 }
 
 /**

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { TestAccount } from '../../test/account';
 import { contentOf } from '../../test/exportedLedger';
 import { shares } from '../../test/inputs';
-import { dividend, quoteOn } from '../../test/market';
+import { dividend, quoteOn, split } from '../../test/market';
 import { overlaid } from '../collections';
 import { mergeExport } from '../export/merge';
 
@@ -20,7 +20,7 @@ function holder() {
   });
   const change = symbol =>
     account.put(shares('100', { symbol, name: symbol }), id);
-  return { account, change };
+  return { account, id, change };
 }
 
 it('withdraws the dividends of a symbol that is still traded', () => {
@@ -48,6 +48,35 @@ it('keeps a renamed symbol’s dividends through a mistake on the way', () => {
   account.feed(unknown).price('1', 'EUR', { symbol: 'TYPO' });
   ['TYPO', 'NEW'].forEach(change);
   expect(account.paidLines).toEqual([OLD]);
+});
+
+it.each([
+  ['10.4', '2026-06-30', [OLD]],
+  ['12', '2026-06-30', []],
+  ['10.4', '2026-07-01', []],
+])(
+  'tells a fresh rename by a new price of %s, the old one being of %s',
+  (price, day, lines) => {
+    const { account, change } = holder();
+    const quote = {
+      ...quoteOn(day, '10'),
+      fetchedAt: account.now.toISOString(),
+    };
+    account.feed({ quote }).price(price, 'EUR', { symbol: 'NEW' });
+    change('NEW');
+    expect(account.paidLines).toEqual(lines);
+  },
+);
+
+it('lets the kept dividends follow withholding and a corrected size', () => {
+  const { account, id } = holder();
+  account.feed({ unknown: true, splits: [split('2026-05-04', '2')] });
+  const renamed = { symbol: 'NEW', withholdingPercent: '20' };
+  account.put(shares('200', renamed), id);
+  expect(account.paidLines).toEqual(['2026-03-25 40.00']);
+  account.put(shares('20', { ...renamed, correction: true }), id);
+  account.put(shares('999', renamed), id);
+  expect(account.paidLines).toEqual(['2026-03-25 4.00']);
 });
 
 const successors = [
