@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { createTestDatabase } from '../../test/testDatabase';
 import { openDatabase } from './database';
+import { vacuumChangedTables } from './upkeep';
 
 let database, db;
 beforeAll(async () => {
@@ -41,6 +42,23 @@ it('keeps 18 decimal places', async () => {
   expect(
     await db.query('INSERT INTO probe VALUES ($1) RETURNING value', [value]),
   ).toEqual([{ value }]);
+});
+
+it('vacuums a table once enough of it has changed, and no sooner', async () => {
+  async function vacuumsAfter(change) {
+    await db.query(change);
+    await db.query('SELECT pg_stat_force_next_flush()');
+    await vacuumChangedTables(db);
+    const [{ count }] = await db.query(
+      `SELECT pg_stat_get_vacuum_count('churn'::regclass)::integer AS count`,
+    );
+    return count;
+  }
+  await db.query('CREATE TABLE churn (n integer)');
+  const fill = 'INSERT INTO churn SELECT generate_series(1, 1000)';
+  expect(await vacuumsAfter(fill)).toBe(1);
+  expect(await vacuumsAfter('DELETE FROM churn WHERE n <= 100')).toBe(1);
+  expect(await vacuumsAfter('DELETE FROM churn WHERE n <= 200')).toBe(2);
 });
 
 it('refuses a database that a newer release has migrated', async () => {

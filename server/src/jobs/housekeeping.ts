@@ -1,8 +1,10 @@
+import { vacuumChangedTables } from '../db/upkeep';
 import type { Job } from './job';
 
 export const housekeepingJob: Job = {
   name: 'housekeeping',
-  everyMinutes: 24 * 60,
+  // Often, because the embedded engine forgets what changed when it stops.
+  everyMinutes: 10,
   async run({ db, clock }) {
     await db.query('DELETE FROM sign_in_codes WHERE expires_at < $1', [
       clock(),
@@ -10,9 +12,7 @@ export const housekeepingJob: Job = {
     // The rate limiter keeps its own time, the process's.
     await db.query('DELETE FROM rate_limits WHERE expire < $1', [Date.now()]);
     if (db.embedded) {
-      // The embedded engine has no autovacuum.
-      await db.sequelize.query('VACUUM (ANALYZE)');
-      await db.sequelize.query('CHECKPOINT');
+      await vacuumChangedTables(db);
     }
   },
 };
