@@ -1,5 +1,4 @@
 import { QueryTypes, type Sequelize } from 'sequelize';
-import { Umzug } from 'umzug';
 import { SetupError } from '../../config/config';
 import { accounts } from './001-accounts';
 import { ledger } from './002-ledger';
@@ -26,37 +25,24 @@ export async function applyMigrations(
   sequelize: Sequelize,
   migrations = MIGRATIONS,
 ): Promise<void> {
-  const executed = async () =>
-    (
-      await sequelize.query<{ name: string }>('SELECT name FROM migrations', {
-        type: QueryTypes.SELECT,
-      })
-    ).map(row => row.name);
-
   await sequelize.query(`
       SELECT pg_advisory_xact_lock(${MIGRATION_LOCK});
       CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)`);
-  const known = migrations.map(migration => migration.name);
-  if ((await executed()).some(name => !known.includes(name))) {
+  const rows = await sequelize.query<{ name: string }>(
+    'SELECT name FROM migrations',
+    { type: QueryTypes.SELECT },
+  );
+  const applied = new Set(rows.map(row => row.name));
+  const missing = migrations.filter(({ name }) => !applied.has(name));
+  if (applied.size + missing.length > migrations.length) {
     throw new SetupError(
       'A newer release wrote this database. Upgrade the server to open it.',
     );
   }
-  await new Umzug({
-    migrations: migrations.map(({ name, sql }) => ({
-      name,
-      up: () => sequelize.query(sql),
-    })),
-    storage: {
-      executed,
-      async logMigration({ name }) {
-        await sequelize.query('INSERT INTO migrations VALUES ($1)', {
-          bind: [name],
-        });
-      },
-      unlogMigration: () =>
-        Promise.reject(new Error('Migrations only go forward.')),
-    },
-    logger: undefined,
-  }).up();
+  for (const { name, sql } of missing) {
+    await sequelize.query(sql);
+    await sequelize.query('INSERT INTO migrations VALUES ($1)', {
+      bind: [name],
+    });
+  }
 }
