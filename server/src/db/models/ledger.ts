@@ -8,7 +8,7 @@ const { BOOLEAN, DATE, DATEONLY, DECIMAL, INTEGER, JSONB, TEXT, UUID } =
   DataTypes;
 
 /** A record with its owner and its place in the owner's changes. */
-export type Owned<Item> = Item & { userId: string; seq: number };
+type Owned<Item> = Item & { userId: string; seq: number };
 
 const stamp = () => ({
   userId: key(),
