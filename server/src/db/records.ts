@@ -1,3 +1,4 @@
+import { entriesOf } from '@pit/core/collections';
 import type { Holding } from '@pit/core/schemas/holding';
 import type { Payment, Series } from '@pit/core/schemas/payment';
 import type { Snapshot } from '@pit/core/schemas/snapshot';
@@ -73,9 +74,30 @@ function statementsOf(db: Database, table: RecordTable) {
 }
 
 /**
- * A user's records, deleted ones included, in the shape of core's schemas.
- * `rest` continues the WHERE clause; its values start at `$2`.
+ * A user's records, deleted ones included, in the shape of core's schemas and
+ * all as of one moment. Each table's text continues its WHERE clause, with
+ * values from `$2` on.
  */
+export async function readTables<Table extends RecordTable>(
+  db: Database,
+  userId: string,
+  rests: Record<Table, string>,
+  values: unknown[] = [],
+) {
+  type Found = { [Name in Table]: RecordOf<Name>[] };
+  const lists = entriesOf(rests).map(
+    ([table, rest]) => `(
+      SELECT coalesce(json_agg(found), '[]') FROM (
+        SELECT ${statementsOf(db, table).fields} FROM ${table}
+        WHERE user_id = $1 ${rest}
+      ) found
+    ) AS ${table}`,
+  );
+  const [found] = await db.query(`SELECT ${lists.join()}`, [userId, ...values]);
+  return found as Found;
+}
+
+/** As `readTables`, of one table. */
 export async function readRecords<Table extends RecordTable>(
   db: Database,
   table: Table,
@@ -83,14 +105,8 @@ export async function readRecords<Table extends RecordTable>(
   rest = '',
   values: unknown[] = [],
 ): Promise<RecordOf<Table>[]> {
-  const [row] = await db.query<{ records: RecordOf<Table>[] | null }>(
-    `SELECT json_agg(found) AS records FROM (
-       SELECT ${statementsOf(db, table).fields} FROM ${table}
-       WHERE user_id = $1 ${rest}
-     ) found`,
-    [userId, ...values],
-  );
-  return row?.records ?? [];
+  const rests = { [table]: rest } as Record<Table, string>;
+  return (await readTables(db, userId, rests, values))[table];
 }
 
 /** Stores records over those with the same keys, stamped `afterSeq + 1` on. */

@@ -50,18 +50,19 @@ async function runLeased(context: Context, job: Job): Promise<void> {
     () => context.background(() => updateLease('held_until = $3', leaseEnd())),
     LEASE_MS / 3,
   );
+  let finished = false;
   try {
     await job.run(context);
-    if (!context.stopping.aborted) {
-      await updateLease(
-        'finished_period = $3, finished_at = $4',
-        period,
-        clock(),
-      );
-    }
+    finished = !context.stopping.aborted;
   } finally {
     clearInterval(renewal);
-    await updateLease('holder = NULL');
+    await (finished
+      ? updateLease(
+          'holder = NULL, finished_period = $3, finished_at = $4',
+          period,
+          clock(),
+        )
+      : updateLease('holder = NULL'));
   }
 }
 

@@ -3,7 +3,7 @@ import type { Portfolio } from '@pit/core/portfolio';
 import type { Write } from '@pit/core/schemas/write';
 import { addMonths } from '@pit/core/time/calendar';
 import type { User } from '../db/models/accounts';
-import { readRecords } from '../db/records';
+import { readTables } from '../db/records';
 import type { Context } from './context';
 import { readMarket } from './market/read';
 import { todayOf } from './users';
@@ -13,22 +13,19 @@ type Owner = Pick<User, 'id' | 'settings'>;
 /** The income window, with room for a dividend that waits for its successor. */
 const INCOME_MONTHS = 14;
 
-/** `paymentFilter` is as `rest` and `values` of `readRecords`. */
+/** `payments` and `values` narrow the Payments, as `readTables` takes them. */
 function load(
   context: Context,
-  user: Owner,
-  ...paymentFilter: [rest?: string, values?: unknown[]]
+  { id, settings }: Owner,
+  payments = '',
+  values: unknown[] = [],
 ): Promise<Portfolio> {
   const { db } = context;
   return db.consistently(async () => {
-    const holdings = await readRecords(db, 'holdings', user.id);
-    return {
-      settings: user.settings,
-      holdings,
-      series: await readRecords(db, 'series', user.id),
-      payments: await readRecords(db, 'payments', user.id, ...paymentFilter),
-      market: await readMarket(context, holdings),
-    };
+    const rests = { holdings: '', series: '', payments };
+    const records = await readTables(db, id, rests, values);
+    const market = await readMarket(context, records.holdings);
+    return { settings, ...records, market };
   });
 }
 
@@ -71,26 +68,21 @@ export async function loadAround(
         );
   parents.forEach(({ holdingId }) => holdingId && holdingIds.add(holdingId));
 
-  const holdings = await readRecords(
+  const ofSeries = 'AND (holding_id = ANY($2) OR id = ANY($3))';
+  const records = await readTables(
     db,
-    'holdings',
     user.id,
-    'AND id = ANY($2)',
-    [[...holdingIds]],
-  );
-  const series = await readRecords(
-    db,
-    'series',
-    user.id,
-    'AND (holding_id = ANY($2) OR id = ANY($3))',
-    [[...holdingIds], parents.flatMap(({ seriesId }) => seriesId ?? [])],
-  );
-  const payments = await readRecords(
-    db,
-    'payments',
-    user.id,
-    'AND (holding_id = ANY($2) OR id = ANY($3) OR series_id = ANY($4))',
-    [[...holdingIds], [...incomeIds], series.map(entry => entry.id)],
+    {
+      holdings: 'AND id = ANY($2)',
+      series: ofSeries,
+      payments: `AND (holding_id = ANY($2) OR id = ANY($4) OR series_id = ANY(
+        ARRAY(SELECT id FROM series WHERE user_id = $1 ${ofSeries})))`,
+    },
+    [
+      [...holdingIds],
+      parents.flatMap(({ seriesId }) => seriesId ?? []),
+      [...incomeIds],
+    ],
   );
   const incoming = writes.flatMap(write =>
     write.op === 'putHolding' && write.input.market && write.input.symbol
@@ -102,9 +94,7 @@ export async function loadAround(
   );
   return {
     settings: user.settings,
-    holdings,
-    series,
-    payments,
-    market: await readMarket(context, [...holdings, ...incoming]),
+    ...records,
+    market: await readMarket(context, [...records.holdings, ...incoming]),
   };
 }

@@ -1,7 +1,8 @@
 import type { SyncReply } from '@pit/core/schemas/sync';
-import { readRecords, RECORD_TABLES, type RecordTable } from '../db/records';
+import { readTables, RECORD_TABLES } from '../db/records';
 import type { Context } from './context';
-import { isMarketDue, readMarketChanges } from './market/read';
+import { isMarketDue } from './market/due';
+import { readMarketChanges } from './market/read';
 import type { Caller } from './sessions';
 import { accountOf } from './users';
 
@@ -49,6 +50,29 @@ async function pageEnd({ db }: Context, caller: Caller, after: number) {
   return Math.min(last?.seq ?? caller.seq, caller.seq);
 }
 
+/** The records stamped after `from`, up to `to`. A table with none is left out. */
+async function recordsBetween(
+  { db }: Context,
+  userId: string,
+  from: number,
+  to: number,
+): Promise<Pick<SyncReply, (typeof RECORD_TABLES)[number]>> {
+  if (from === to) {
+    return {};
+  }
+  const page = 'AND seq > $2 AND seq <= $3 ORDER BY seq';
+  const rests = {
+    holdings: page,
+    series: page,
+    payments: page,
+    snapshots: page,
+  };
+  const found = await readTables(db, userId, rests, [from, to]);
+  return Object.fromEntries(
+    Object.entries(found).filter(([, records]) => records.length > 0),
+  );
+}
+
 export async function changesSince(
   context: Context,
   caller: Caller,
@@ -57,36 +81,20 @@ export async function changesSince(
   const known = cursor ? positionOf(context, caller, cursor) : START;
   const from = known ?? START;
   const end = await pageEnd(context, caller, from.seq);
-
-  const changed = async <Table extends RecordTable>(table: Table) => {
-    const records =
-      end === from.seq
-        ? []
-        : await readRecords(
-            context.db,
-            table,
-            caller.id,
-            'AND seq > $2 AND seq <= $3 ORDER BY seq',
-            [from.seq, end],
-          );
-    return records.length > 0 ? records : undefined;
-  };
-  const holdings = await changed('holdings');
+  const records = await recordsBetween(context, caller.id, from.seq, end);
+  const { holdings } = records;
   const more = end < caller.seq;
 
   return {
     cursor: `${ownerOf(context, caller)}.${end}.${caller.marketVersion}`,
     more,
     reset: known ? undefined : true,
-    marketDue: (!more && (await isMarketDue(context, caller.id))) || undefined,
+    marketDue: (!more && (await isMarketDue(context, caller))) || undefined,
     ...(caller.profileSeq > from.seq && {
       account: accountOf(context, caller),
       settings: caller.settings,
     }),
-    holdings,
-    series: await changed('series'),
-    payments: await changed('payments'),
-    snapshots: await changed('snapshots'),
+    ...records,
     market:
       holdings || caller.marketVersion > from.marketVersion
         ? await readMarketChanges(

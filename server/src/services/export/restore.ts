@@ -10,7 +10,7 @@ import {
 import { readExport, unreadable } from '@pit/core/export/read';
 import { dayIn } from '@pit/core/time/calendar';
 import type { User } from '../../db/models/accounts';
-import { readRecords } from '../../db/records';
+import { readTables } from '../../db/records';
 import type { Context } from '../context';
 import { watchHoldings } from '../market/watch';
 import { settleUser } from '../settle';
@@ -44,9 +44,11 @@ async function readTarget(
   );
   return {
     settings: user.settings,
-    holdings: await readRecords(db, 'holdings', user.id),
-    series: await readRecords(db, 'series', user.id),
-    payments: await readRecords(db, 'payments', user.id),
+    ...(await readTables(db, user.id, {
+      holdings: '',
+      series: '',
+      payments: '',
+    })),
     historyStart: history?.start ?? null,
     today: dayIn(clock(), 'UTC'),
     textIds: new Set(texts.map(text => text.id)),

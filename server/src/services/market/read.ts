@@ -7,15 +7,8 @@ import type {
 import type { Context } from '../context';
 import { BUNDLED_RATES } from './bundledRates';
 import { keyOf } from './instruments';
-import { areRatesDue, readRates } from './rates';
-import { ON_REQUEST } from './refresh';
-import {
-  IS_LISTED,
-  listedValues,
-  onlyDue,
-  wantsOfUser,
-  type Listed,
-} from './wants';
+import { readRates } from './rates';
+import { IS_LISTED, listedValues, type Listed } from './wants';
 
 async function instrumentsWhere(
   { db }: Context,
@@ -96,19 +89,6 @@ export async function readMarketChanges(
   return instruments.length + holdings.length + newRates.length > 0
     ? replyWith(context, instruments)
     : undefined;
-}
-
-/** Whether asking the sources now could give this user something newer. */
-export async function isMarketDue(
-  context: Context,
-  userId: string,
-): Promise<boolean> {
-  return (
-    context.feeds.clients.length > 0 &&
-    ((await areRatesDue(context, ON_REQUEST)) ||
-      onlyDue(context, await wantsOfUser(context, userId), ON_REQUEST).length >
-        0)
-  );
 }
 
 /** The rates that were in force on each of these days, as far as known. */

@@ -40,8 +40,9 @@ const wantsWhere = (
     values,
   );
 
-export const wantsOfUser = (context: Context, userId: string) =>
-  wantsWhere(context, 'user_id = $1', [userId]);
+/** With `afterSeq`, only what the holdings changed since then need. */
+export const wantsOfUser = (context: Context, userId: string, afterSeq = -1) =>
+  wantsWhere(context, 'user_id = $1 AND seq > $2', [userId, afterSeq]);
 
 export const wantsOfHoldings = (
   context: Context,
