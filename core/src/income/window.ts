@@ -33,13 +33,18 @@ export function windowOn(today: string): DividendWindow {
   };
 }
 
-const driftOf = (old: string, next: string) =>
+const daysOffAYear = (old: string, next: string) =>
   Math.abs(daysBetween(addMonths(old, 12), next));
 
-/**
- * Each dividend's counterpart of the next year: nearest first, one for one. The
- * feed's dates count too, or a date that the user corrected would part a pair.
- */
+/** The feed's dates count too, or a date that the user corrected parts a pair. */
+function driftOf(old: FeedDividend, next: FeedDividend): number {
+  const listed = daysOffAYear(old.listedOn, next.listedOn);
+  return old.paidOn === old.listedOn && next.paidOn === next.listedOn
+    ? listed
+    : Math.min(listed, daysOffAYear(old.paidOn, next.paidOn));
+}
+
+/** Each dividend's counterpart of the next year: nearest first, one for one. */
 export function counterpartsIn(
   all: readonly FeedDividend[],
   { relevantAfter }: DividendWindow,
@@ -51,10 +56,7 @@ export function counterpartsIn(
     feed.forEach((next, nextIndex) => {
       // Counting months is cheap, and rules out nearly every pair.
       if (Math.abs(months[nextIndex]! - months[oldIndex]! - 12) <= 1) {
-        const drift = Math.min(
-          driftOf(old.paidOn, next.paidOn),
-          driftOf(old.listedOn, next.listedOn),
-        );
+        const drift = driftOf(old, next);
         if (drift <= DRIFT_DAYS) {
           pairs.push({ old, next, drift });
         }
