@@ -1,7 +1,12 @@
+import { occurrencesOf } from '@pit/core/income/schedules';
 import type { Ledger } from '@pit/core/portfolio';
+import type { PaymentInput, Series } from '@pit/core/schemas/payment';
+import type { WriteTarget } from '@pit/core/schemas/write';
+import { addMonths, dayIn, monthsBetween } from '@pit/core/time/calendar';
+import { recordOf } from '@pit/core/writes/checks';
 import { blockedFor, isDelete, keyOf, type Entry } from './entry';
 import type { Revisions } from './revisions';
-import { isDeleted, newerOf, revisionOf, targetIn } from './targets';
+import { newerOf, revisionOf, targetIn } from './targets';
 
 const released = (entry: Entry, base = entry.base): Entry => ({
   ...entry,
@@ -50,18 +55,37 @@ function withUndos(
   });
 }
 
+/** A removed series keeps its Payments, so its successor starts after them. */
+function resumed(input: PaymentInput, removed: Series, removedOn: string) {
+  const lastPaid = occurrencesOf(removed, removedOn).at(-1)?.payDate;
+  const months = lastPaid ? monthsBetween(input.payDate, lastPaid) + 1 : 0;
+  return { ...input, payDate: addMonths(input.payDate, Math.max(0, months)) };
+}
+
 /** The writes that make the user's side so. A deleted Payment returns as a new one. */
-function insistedOn(group: Entry[], deleted: boolean, newId: () => string) {
+function insistedOn(
+  group: Entry[],
+  { series }: WriteTarget,
+  deletedOn: string | null,
+  newId: () => string,
+) {
   const last = group[group.length - 1];
   if (last?.write.op === 'deletePayment') {
     return [last];
   }
   if (last?.write.op !== 'putPayment') {
-    return withUndos(group, deleted, newId);
+    return withUndos(group, deletedOn !== null, newId);
   }
-  return deleted
-    ? [{ ...last, id: newId(), base: 0, write: { ...last.write, id: newId() } }]
-    : group.filter(({ write }) => !isDelete(write));
+  if (!deletedOn) {
+    return group.filter(({ write }) => !isDelete(write));
+  }
+  const { input } = last.write;
+  const anew = {
+    ...last.write,
+    id: newId(),
+    input: series ? resumed(input, series, deletedOn) : input,
+  };
+  return [{ ...last, id: newId(), base: 0, write: anew }];
 }
 
 /** Tries a refused change again, or keeps the user's side of a conflict. */
@@ -87,9 +111,13 @@ export function withResent(
     .filter(entry => entry.base >= revisionOf(theirs))
     .pop();
   const base = revisions.pastOwn(key, revisionOf(theirs));
+  const deletedAt = later
+    ? isDelete(later.write) && later.savedAt
+    : recordOf(theirs)?.deletedAt;
   const mine = insistedOn(
     group.map(entry => released(entry, base)),
-    later ? isDelete(later.write) : isDeleted(theirs),
+    theirs,
+    deletedAt ? dayIn(new Date(deletedAt), synced.settings.timeZone) : null,
     newId,
   );
   return later

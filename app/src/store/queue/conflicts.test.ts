@@ -1,3 +1,5 @@
+import { dueBookings } from '@pit/core/income/bookings';
+import { addMonths } from '@pit/core/time/calendar';
 import { v4 } from 'uuid';
 import { signedInApp } from '../../../test/signedInApp';
 import {
@@ -195,3 +197,40 @@ test('keeping mine comes after this phone’s own later edit, synced or not', as
   expect(app.account.portfolio().holdings[0].manualValue).toBe('300');
   expect(notSavedOf(app)).toEqual([]);
 });
+
+test.each([
+  ['before', '2026-03-20', ['800.00', '800.00', '850.00']],
+  ['after', '2026-03-05', ['800.00', '800.00', '800.00']],
+])(
+  'keeping an edit of rent that was removed elsewhere, %s this month’s was paid, repeats no past month',
+  async (_, thisMonth, amounts) => {
+    const rent = amount => ({
+      op: 'putPayment',
+      id,
+      input: {
+        kind: 'rent',
+        amount,
+        currency: 'EUR',
+        payDate: addMonths(thisMonth, -2),
+        recurring: true,
+      },
+    });
+    const app = await signedInApp({
+      now: '2026-03-15T12:00:00Z',
+      writes: [rent('800')],
+    });
+    app.account.apply({ op: 'deletePayment', id });
+    await save(app, rent('850'));
+    await app.store.dispatch(resendChange(id));
+    await app.store.dispatch(refreshAll());
+
+    const stored = app.account.portfolio();
+    const due = dueBookings(stored, new Date('2026-03-31T12:00:00Z'));
+    expect([...stored.payments, ...due].map(({ amount }) => amount)).toEqual(
+      amounts,
+    );
+    expect(stored.series.filter(({ deletedAt }) => !deletedAt)).toMatchObject([
+      { amount: '850' },
+    ]);
+  },
+);
