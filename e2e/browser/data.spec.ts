@@ -197,6 +197,24 @@ test('offline, nothing is deleted, and the export is the phone’s copy', async 
   });
 });
 
+test('a failing server does not stop an export', async ({
+  page,
+  server,
+  openAs,
+}) => {
+  await openAs(await filledUser(server));
+  await page.route('**/api/export', route =>
+    route.fulfill({
+      status: 503,
+      json: { error: { code: 'unavailable', message: 'Down.' } },
+    }),
+  );
+  await openSettings(page);
+  const file = await download(page, 'export-json');
+  expect(file.name).toContain('phone-copy');
+  expect(JSON.parse(file.buffer.toString()).holdings).toHaveLength(3);
+});
+
 test('a restore past the free limit goes on once holdings are unticked', async ({
   page,
   server,

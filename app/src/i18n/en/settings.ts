@@ -53,7 +53,7 @@ export const settings = {
     downloading: 'Downloading, {{size}} MB so far',
     done: 'Exported {{name}}',
     phoneCopy:
-      'The server could not be reached, so {{name}} is this device’s copy, with its unsent changes. It restores like any export, but has no saved notes or questions.',
+      'The server could not make the file, so {{name}} is this device’s copy, with its unsent changes. It restores like any export, but has no saved notes or questions.',
     withoutUnsaved:
       'Exported {{name}}. Changes marked “Not saved” are not in it.',
     noCopy: 'Your data has not reached this device yet. Connect and try again.',

@@ -4,6 +4,7 @@ import {
   type CsvPart,
 } from '@pit/core/export/file';
 import { writePhoneCopy } from '@pit/core/export/phoneCopy';
+import { Refusal } from '@pit/core/refusal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
@@ -52,7 +53,7 @@ export function useExport() {
   const [status, setStatus] = useState<ExportStatus | null>(null);
   const running = useAbortable();
 
-  /** Null when the server cannot be reached, or lacks a queued change. */
+  /** Null when the server cannot be reached, fails, or lacks a queued change. */
   async function fromServer(kind: ExportKind, signal: AbortSignal) {
     const show = (text: string) =>
       signal.aborted || setStatus({ tone: 'busy', text });
@@ -70,7 +71,8 @@ export function useExport() {
         ? downloadExport(backend, { signal, onDownload })
         : downloadCsv(backend, kind, { signal, onDownload }));
     } catch (error) {
-      if (error instanceof Unreachable) {
+      const failing = error instanceof Refusal && error.status >= 500;
+      if (error instanceof Unreachable || (failing && kind === 'json')) {
         return null;
       }
       throw error;
