@@ -200,3 +200,26 @@ test('text in the symbol search outlives a change of type, and leaving asks firs
   await tap('dialog-cancel');
   expect(app.route()).toBe('HoldingForm');
 });
+
+test('a share that was found does not become a coin or an account', async () => {
+  const hit = {
+    market: 'US',
+    symbol: 'ACME',
+    name: 'Acme',
+    type: 'stock',
+    currency: 'USD',
+  };
+  await renderLedger('HoldingForm', {
+    market: usMarket(instrument('ACME', '5')),
+    routes: { 'GET /market/search': () => ({ status: 'ok', results: [hit] }) },
+  });
+  await fill({ 'symbol-search': 'acme' });
+  await press(await screen.findByTestId('symbol-hit', {}, { timeout: 15_000 }));
+  await tap('type-fund');
+  expect(screen.getByTestId('chosen-symbol')).toHaveTextContent(/ACME · US/);
+  await tap('type-crypto');
+  expect(screen.getByTestId('symbol-search')).toHaveDisplayValue('acme');
+  await tap('type-cash');
+  expect(screen.getByTestId('name')).toHaveDisplayValue('');
+  expect(screen.getByTestId('currency')).toHaveTextContent(/EUR/);
+});

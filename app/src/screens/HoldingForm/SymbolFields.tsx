@@ -15,6 +15,7 @@ import { LookupNotice } from './LookupNotice';
 import { styles } from './styles';
 import { SymbolSearch } from './SymbolSearch';
 import type { HoldingEditor } from './useHoldingForm';
+import { withoutHit } from './values';
 
 /** With less room than this for the name, Change drops below it. */
 const NAME_WIDTH = 100;
@@ -32,18 +33,21 @@ export function SymbolFields({ form, lookup, stored }: HoldingEditor) {
   );
 
   function choose(hit: SearchHit) {
-    form.change({ ...hit, currency: stored?.currency ?? hit.currency });
+    form.change({
+      ...hit,
+      ...(stored ? { currency: stored.currency } : { hit }),
+    });
     setStep('chosen');
   }
 
   function change() {
     if (!stored) {
-      form.change({ symbol: '', name: '', currency: null });
+      form.change(withoutHit(form.values));
     }
     setStep(stored ? 'byHand' : entry);
   }
 
-  if (step === 'search') {
+  if (step === 'search' || (step === 'chosen' && !symbol)) {
     return (
       <SymbolSearch
         text={search}

@@ -8,7 +8,7 @@ import {
   type HoldingInput,
   type HoldingType,
 } from '@pit/core/schemas/holding';
-import type { Market, Quote } from '@pit/core/schemas/market';
+import type { Market, Quote, SearchHit } from '@pit/core/schemas/market';
 import {
   amountText,
   typedAmount,
@@ -20,6 +20,8 @@ export interface HoldingValues {
   market: Market;
   /** In the symbol search. It is never saved, but is not dropped unasked. */
   search: string;
+  /** The match that filled in a new holding's symbol, name and currency. */
+  hit: SearchHit | null;
   symbol: string;
   name: string;
   quantity: string;
@@ -52,6 +54,7 @@ export const valuesOf = (
   type: input.type,
   market: input.market ?? marketsFor(input.type)[0] ?? 'US',
   search: '',
+  hit: null,
   symbol: input.symbol ?? '',
   name: input.name ?? '',
   quantity: isTradable(input.type) ? amountText(input.quantity) : '',
@@ -67,17 +70,28 @@ export const valuesOf = (
   effectiveDate: input.effectiveDate ?? today,
 });
 
+/** Takes back what a match filled in, but not a name typed over it. */
+export const withoutHit = ({
+  name,
+  hit,
+}: HoldingValues): Partial<HoldingValues> => ({
+  hit: null,
+  symbol: '',
+  name: name === hit?.name ? '' : name,
+  currency: null,
+});
+
 /** Another type keeps what was typed, but never reads a price as an amount. */
 export function retyped(
   values: HoldingValues,
   type: HoldingType,
 ): Partial<HoldingValues> {
   const markets = marketsFor(type);
+  const listed = markets.includes(values.market);
   return {
     type,
-    market: markets.includes(values.market)
-      ? values.market
-      : (markets[0] ?? values.market),
+    market: listed ? values.market : (markets[0] ?? values.market),
+    ...(values.hit && !listed && withoutHit(values)),
     ...(isTradable(type) !== isTradable(values.type) && {
       manualValue: values.otherValue,
       otherValue: values.manualValue,
