@@ -35,3 +35,9 @@ export function fieldError(message: string): string {
   }
   return message.charAt(0).toUpperCase() + message.slice(1);
 }
+
+/** The write rules refuse a value as "field: problem". Null for any other message. */
+export function refusedValue(message: string) {
+  const [, name, problem] = /^(\w+): (.+)$/.exec(message) ?? [];
+  return name && problem ? { name, text: fieldError(problem) } : null;
+}

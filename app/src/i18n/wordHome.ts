@@ -38,7 +38,9 @@ function wordPayment(payment: UpcomingPayment, base: Currency) {
     detail:
       payment.status === 'estimated'
         ? t('estimate', { kind: kindName })
-        : kindName,
+        : payment.name
+          ? kindName
+          : '',
     amount: formatMoney(amount, currency, { signed: true }),
     date: formatDate(payment.payDate, 'short'),
   };

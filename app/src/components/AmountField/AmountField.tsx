@@ -1,7 +1,7 @@
 import type { Currency } from '@pit/core/money/currencies';
-import { useTranslation } from 'react-i18next';
 import { formatQuantity } from '../../i18n/format';
 import { understoodAmount } from '../../i18n/typedAmount';
+import { readAs } from '../Field';
 import { TextField, type TextFieldProps } from '../TextField';
 
 interface Props extends TextFieldProps {
@@ -21,7 +21,6 @@ export function AmountField({
   hint,
   ...field
 }: Props) {
-  const { t } = useTranslation('forms');
   const amount = understoodAmount(field.value);
   const value = [formatQuantity(amount), unit].join(' ').trim();
   return (
@@ -31,7 +30,7 @@ export function AmountField({
       keyboardType={signed ? 'numbers-and-punctuation' : 'decimal-pad'}
       {...field}
       unit={unit}
-      hint={amount === null ? hint : t('understood', { value })}
+      hint={readAs(amount === null ? undefined : value, hint)}
     />
   );
 }

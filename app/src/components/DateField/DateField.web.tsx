@@ -1,9 +1,8 @@
 import { date } from '@pit/core/schemas/fields';
 import { useState, type CSSProperties, type SyntheticEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../i18n/format';
 import { colors, fonts, space } from '../../styles/theme';
-import { Field, InputBox } from '../Field';
+import { Field, InputBox, readAs } from '../Field';
 import type { DateFieldProps } from './props';
 
 /** A half-typed date must fail the form's check, not pass as no date. */
@@ -28,16 +27,15 @@ export function DateField({
   latest = '2199-12-31',
   ...wording
 }: DateFieldProps) {
-  const { t } = useTranslation('forms');
   // The browser orders day and month by its own language, not by the locale.
   const understood = date.safeParse(value).success
-    ? t('understood', { value: formatDate(value) })
+    ? formatDate(value)
     : undefined;
   const [focused, setFocused] = useState(false);
   const read = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>) =>
     onChange(input.validity.badInput ? INCOMPLETE : input.value);
   return (
-    <Field {...wording} hint={wording.hint ?? understood}>
+    <Field {...wording} hint={readAs(understood, wording.hint)}>
       <InputBox focused={focused} invalid={Boolean(wording.error)}>
         <input
           type="date"

@@ -1,1 +1,1 @@
-export { LoadingPage } from './LoadingPage';
+export { LoadingCard, LoadingPage } from './LoadingPage';

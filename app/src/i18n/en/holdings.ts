@@ -114,7 +114,8 @@ export const holdings = {
     position: {
       trade: 'Bought or sold',
       date: 'Bought or sold on',
-      tradeHint: 'Dividends follow what you held on each ex-date.',
+      tradeHint:
+        'Dividends follow what you held on each ex-date. If you sold all of it, delete the holding.',
       mistakeHint: 'Rewrites the latest entry, and recalculates its dividends.',
     },
     deposit: {

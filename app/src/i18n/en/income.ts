@@ -1,7 +1,7 @@
 export const income = {
   add: 'Add income',
   addBrief: 'Add',
-  average: 'Monthly average',
+  average: 'Passive income a month',
   yearly: '{{amount}} a year',
   breakdown: 'Shows how it is worked out',
   received: 'Received',
@@ -10,7 +10,7 @@ export const income = {
   incomplete: '{{amount}}, incomplete',
   chart: {
     label: 'Received in the last 12 months: {{months}}',
-    average: 'Average',
+    average: 'Income a month',
   },
   note: {
     received: 'Dividends are before tax, unless you set a withholding rate.',

@@ -11,7 +11,7 @@ export const unsaved = {
     free_limit: 'Over the free limit. Upgrade, edit or discard it',
   },
   conflict: 'This was also changed on another device. Which version is right?',
-  refused: 'Not saved. The server said: {{message}}',
+  refused: 'Not saved. {{message}}',
   overLimit:
     'Not saved, since all free slots for stocks, funds and coins are used.',
   mine: 'This device',

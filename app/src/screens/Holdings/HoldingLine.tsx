@@ -36,14 +36,17 @@ const termsOf = ({ holding }: HoldingRow, today: string, t: Words) => [
     }),
 ];
 
-function gapOf({ gap, value }: HoldingRow, t: Words) {
+function gapOf({ gap, value }: HoldingRow, today: string, t: Words) {
   if (!value) {
     return gap?.kind === 'no_rate' ? t('row.noRate') : t('row.noPrice');
   }
   return (
     gap?.date &&
     t(gap.kind === 'manual_price' ? 'row.manual' : 'row.stale', {
-      date: formatDate(gap.date, 'short'),
+      date: formatDate(
+        gap.date,
+        gap.date.startsWith(today.slice(0, 4)) ? 'short' : 'medium',
+      ),
     })
   );
 }
@@ -74,7 +77,7 @@ export const HoldingLine = memo(({ row, base, divider }: Props) => {
   const detail = [
     ...sizeOf(row, base),
     ...termsOf(row, today, t),
-    gapOf(row, t),
+    gapOf(row, today, t),
     offline && waiting && t('row.waiting'),
   ];
   return (

@@ -79,3 +79,12 @@ test('of 2,000 holdings only those in sight are drawn', async () => {
   expect(total()).toHaveTextContent('€2,000.00');
   expect(rows().length).toBeLessThan(80);
 });
+
+test('a manual price of an earlier year shows its year', async () => {
+  await renderLedger('Holdings', {
+    writes: [held(1, { manualValueOn: '2025-11-17' })],
+  });
+  expect(screen.getByTestId('holding-row')).toHaveTextContent(
+    /your price of Nov 17, 2025/,
+  );
+});

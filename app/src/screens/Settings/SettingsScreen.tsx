@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { LoadingCard } from '../../components/LoadingPage';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { Shimmer } from '../../components/Shimmer';
 import { useUnsaved } from '../../hooks/useUnsaved';
 import { useAppSelector } from '../../store/hooks';
 import { selectLoaded } from '../../store/selectors/portfolio';
@@ -38,7 +38,7 @@ export function SettingsScreen() {
           <RemindersGroup />
         </>
       ) : (
-        <Shimmer height={240} />
+        <LoadingCard />
       )}
       <DataGroup />
       <AccountGroup />

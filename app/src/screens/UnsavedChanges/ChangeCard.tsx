@@ -11,7 +11,7 @@ import { useWrite } from '../../hooks/useWrite';
 import { useAppSelector } from '../../store/hooks';
 import { selectPortfolio } from '../../store/selectors/portfolio';
 import type { NotSaved } from '../../store/selectors/unsaved';
-import { sidesOf } from './sides';
+import { sidesOf, wordRefusal } from './sides';
 import { Side } from './Side';
 import { styles } from './styles';
 
@@ -48,7 +48,9 @@ export function ChangeCard({ change }: { change: NotSaved }) {
       ? 'HoldingForm'
       : write.op === 'putPayment' && 'PaymentForm';
   const reason =
-    code === 'free_limit' ? t('overLimit') : t('refused', { message });
+    code === 'free_limit'
+      ? t('overLimit')
+      : t('refused', { message: wordRefusal(message) });
 
   return (
     <Card style={styles.card} testID="unsaved-change">

@@ -82,3 +82,23 @@ test('a refused write is discarded after a question', async () => {
   expect(screen.getByText('Nothing to decide')).toBeOnTheScreen();
   expect(app.shown().holdings.map(({ id }) => id)).not.toContain(idOf(20));
 });
+
+test('a refusal names its field as the form does', async () => {
+  const app = await renderLedger('UnsavedChanges', { writes: [held(1)] });
+  const input = {
+    kind: 'rent',
+    holdingId: idOf(1),
+    amount: '800',
+    currency: 'EUR',
+    payDate: '2026-10-01',
+    recurring: true,
+  } as const;
+  app.account.apply({ op: 'deleteHolding', id: idOf(1) });
+  await act(() =>
+    app.store.dispatch(saveWrites([{ op: 'putPayment', id: idOf(2), input }])),
+  );
+  await app.flush();
+  expect(screen.getByTestId('unsaved-change')).toHaveTextContent(
+    /Not saved\. Holding: A deleted holding has no recurring income/,
+  );
+});

@@ -7,6 +7,7 @@ import {
 import type { PaymentInput } from '@pit/core/schemas/payment';
 import type { Settings } from '@pit/core/schemas/settings';
 import type { WriteTarget } from '@pit/core/schemas/write';
+import { refusedValue } from '../../i18n/fieldError';
 import {
   formatDate,
   formatMoney,
@@ -117,4 +118,15 @@ export function sidesOf(change: NotSaved, holdings: readonly Holding[]) {
         }))
       : [{ label: i18n.t('unsaved:state'), text: i18n.t('unsaved:deleted') }];
   return { mine: factsOf(mine), theirs: factsOf(theirs) };
+}
+
+/** A refusal, with the API's name for a field replaced by the form's. */
+export function wordRefusal(message: string): string {
+  const refused = refusedValue(message);
+  if (!refused) {
+    return message;
+  }
+  const field = refused.name.replace(/Id$/, '');
+  const label = i18n.t(`unsaved:fields.${field}`, '');
+  return label ? `${label}: ${refused.text}` : refused.text;
 }
