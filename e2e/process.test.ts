@@ -5,6 +5,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { buildServer } from '../scripts/buildServer.mts';
 import { apiClient } from '../server/test/apiClient';
+import { longCsv } from '../server/test/csvFiles';
 import { cash } from '../server/test/holdings';
 import { startServerProcess } from '../server/test/serverProcess';
 import { createTestDatabase } from '../server/test/testDatabase';
@@ -51,6 +52,30 @@ it('refuses a second server, logs nothing private, and stops cleanly', async () 
   for (const secret of ['Shoebox', '98765.43', 'quiet@', token, id]) {
     expect(log).not.toContain(secret);
   }
+});
+
+it('reads a large CSV file in a thread, with its rows or its refusal', async () => {
+  const server = await startServerProcess(script, database.env);
+  const { token } = await server.signIn('importer@example.com');
+  const upload = (rows: number) =>
+    apiClient(() => server.url, token).send(
+      'POST',
+      '/import/csv',
+      longCsv(rows),
+    );
+
+  const { rows } = (await upload(5000)).body;
+  expect(rows).toHaveLength(5000);
+  expect(rows.at(-1)).toMatchObject({ symbol: 'S4999', quantity: '5000' });
+  expect(await upload(5001)).toMatchObject({
+    status: 413,
+    body: { error: { code: 'too_large' }, mapping: { symbol: 0 } },
+  });
+  // Only a small file is read without the thread.
+  fs.rmSync(path.join(folder, 'csvThread.js'));
+  expect((await upload(5000)).status).toBe(500);
+  expect((await upload(50)).status).toBe(200);
+  expect(await server.stop()).toBe(0);
 });
 
 it('has every acknowledged write after 20 rounds of kill -9', async () => {

@@ -8,6 +8,7 @@ export async function buildServer(outdir: string): Promise<void> {
   await build({
     entryPoints: {
       server: path.join(import.meta.dirname, '../server/src/main.ts'),
+      csvThread: path.join(import.meta.dirname, '../server/src/csvThread.ts'),
     },
     outdir,
     bundle: true,

@@ -12,6 +12,7 @@ export interface ContextOptions {
   env: Record<string, string | undefined>;
   clock?: Clock;
   print?: (line: string) => void;
+  csvThread?: string;
 }
 
 /** Reads the settings and opens the database, without serving anything. */
@@ -19,6 +20,7 @@ export async function openContext({
   env,
   clock = systemClock,
   print = console.log,
+  csvThread,
 }: ContextOptions) {
   const config = readConfig(env);
   const feeds = await loadFeeds(config, env);
@@ -35,6 +37,7 @@ export async function openContext({
     log,
     feeds,
     print,
+    csvThread,
     identity: await loadIdentity(db, config.TOKEN_SECRET),
     stopping: stopper.signal,
     background(work) {

@@ -7,10 +7,11 @@ interface Serving {
   stop(): Promise<void>;
 }
 
-/** The build puts the pages beside the server's code. */
+/** The build puts the pages and the thread's script beside the server's code. */
 const options = () => ({
   env: process.env,
   pagesDir: path.resolve(import.meta.dirname),
+  csvThread: path.join(import.meta.dirname, 'csvThread.js'),
 });
 
 function announce(server: Serving, title: string): void {

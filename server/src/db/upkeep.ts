@@ -8,7 +8,8 @@ export async function vacuumChangedTables(db: Database): Promise<void> {
   const tables = await db.query<{ name: string }>(
     `SELECT relid::regclass::text AS name
      FROM pg_stat_all_tables JOIN pg_class ON pg_class.oid = relid
-     WHERE greatest(n_dead_tup, n_mod_since_analyze) > 50 + reltuples / 10
+     WHERE n_dead_tup > 50 + reltuples / 10
+       OR schemaname = current_schema AND n_mod_since_analyze > 50 + reltuples / 10
        OR relkind = 'r' AND age(relfrozenxid) > 200000000`,
   );
   if (tables.length > 0) {

@@ -6,6 +6,12 @@ import multer, { MulterError } from 'multer';
 const noFile = (name: string) =>
   new Refusal('invalid', `${name}: must be one file in a multipart form`);
 
+const notAForm = () =>
+  new Refusal(
+    'invalid',
+    'request: its Content-Type says multipart form, but the body is not one, or was cut off',
+  );
+
 /** Reads a multipart form with one file, which is held in memory alone. */
 export function readUpload(
   name: string,
@@ -20,6 +26,8 @@ export function readUpload(
       if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
         const limit = `${fileSize / 2 ** 20} MB`;
         next(new Refusal('too_large', `That file is larger than ${limit}.`));
+      } else if (error && !(error instanceof MulterError)) {
+        next(notAForm());
       } else {
         next(error || !request.file ? noFile(name) : undefined);
       }

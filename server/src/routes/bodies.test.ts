@@ -58,16 +58,38 @@ it('reads a JSON body that names no media type', async () => {
   const user = await server.newUser();
   await user.ok('PATCH', '/settings', Buffer.from('{"monthlySpending":"99"}'));
   expect((await user.get('/settings')).monthlySpending).toBe('99');
+  const writes = [{ op: 'putHolding', id: randomUUID(), input: cash('5') }];
+  const batch = Buffer.from(JSON.stringify({ writes }));
+  expect(await user.ok('POST', '/writes/batch', batch)).toEqual({ applied: 1 });
   const form = Buffer.from('monthlySpending=5');
   expect((await user.send('PATCH', '/settings', form)).status).toBe(400);
 });
 
-it('puts a restore off while two of the largest are being read', async () => {
+it('restores a bare file that is labelled as a form, or names the cause', async () => {
   const user = await server.newUser();
-  const file = await user.get('/export');
-  const statusOfRestore = async () =>
-    (await user.send('POST', '/restore', file)).status;
-  const startLargest = async () => {
+  const body = JSON.stringify(await user.get('/export'));
+  const restoreAs = (type: string) =>
+    fetch(`${server.url}/api/restore`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${user.token}`, 'Content-Type': type },
+      body,
+    });
+  expect((await restoreAs('multipart/form-data')).status).toBe(200);
+  const refused = await restoreAs('multipart/form-data; boundary=x');
+  expect([refused.status, (await refused.json()).error.message]).toEqual([
+    400,
+    expect.stringContaining('says multipart form, but the body is not one'),
+  ]);
+});
+
+it('has room for two of the largest restores, and for one of each user', async () => {
+  const [anna, ben, cleo] = await Promise.all(
+    [1, 2, 3].map(() => server.newUser()),
+  );
+  const file = await anna.get('/export');
+  const restoreOf = user => async () =>
+    (await user.send('POST', '/restore', file)).body.error?.message ?? 'done';
+  async function startLargest(user) {
     const request = http.request(`${server.url}/api/restore`, {
       method: 'POST',
       headers: {
@@ -80,14 +102,17 @@ it('puts a restore off while two of the largest are being read', async () => {
       request.on('error', () => {}),
       'continue',
     );
+    // Past its token check before another restore can take the room.
+    await user.get('/export');
     return request;
-  };
-  const first = await startLargest();
-  expect(await statusOfRestore()).toBe(200);
-  const second = await startLargest();
-  // Past its token check before another restore can take the room.
-  await user.get('/export');
-  await expect.poll(statusOfRestore, { timeout: 20_000 }).toBe(429);
+  }
+  const soon = { timeout: 20_000 };
+
+  const first = await startLargest(anna);
+  await expect.poll(restoreOf(anna), soon).toContain('another file of yours');
+  expect(await restoreOf(cleo)()).toBe('done');
+  const second = await startLargest(ben);
+  await expect.poll(restoreOf(cleo), soon).toContain('other large files');
   [first, second].forEach(request => request.destroy());
-  await expect.poll(statusOfRestore, { timeout: 20_000 }).toBe(200);
+  await expect.poll(restoreOf(anna), soon).toBe('done');
 });

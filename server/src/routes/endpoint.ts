@@ -21,7 +21,7 @@ interface Description<Params, Query, Body, Open> {
   query?: Query;
   /** The JSON body. */
   body?: Body;
-  /** Reads the body in place of the JSON parser, after the token is checked. */
+  /** Reads the body in place of the JSON parser, with `locals.userId` set. */
   readBody?: RequestHandler;
   /** For the API document: what `readBody` takes, as media type and schema. */
   accepts?: Record<string, z.ZodType>;
@@ -75,6 +75,7 @@ export function endpoint<
       const token = request.headers.authorization?.replace(/^Bearer /i, '');
       const caller = open ? undefined : await callerOf(context, token ?? '');
       if (readBody) {
+        response.locals.userId = caller?.id;
         await new Promise<void>((resolve, reject) => {
           readBody(request, response, (error?: unknown) =>
             error ? reject(error) : resolve(),

@@ -41,15 +41,18 @@ const formSchema = z.object({
     .pipe(z.array(field.id)),
 });
 
+/** With no boundary it cannot be a form, whatever it calls itself. */
+const isForm = (request: Request) =>
+  request.is('multipart') &&
+  /boundary=/i.test(request.get('content-type') ?? '');
+
 /** The export is the body itself, or the `file` of a form. */
 const takesExport = {
   method: 'post',
-  readBody: withSharedRoom(LIMITS.restoreBytes, (request, response, next) =>
-    (request.is('multipart') ? readForm : readWholeBody)(
-      request,
-      response,
-      next,
-    ),
+  readBody: withSharedRoom(
+    { largest: LIMITS.restoreBytes, atOnce: 2 },
+    (request, response, next) =>
+      (isForm(request) ? readForm : readWholeBody)(request, response, next),
   ),
   accepts: {
     'application/json': exportFileSchema,

@@ -26,7 +26,7 @@ export const writesEndpoints = [
       path: '/writes/batch',
       summary: 'Apply many writes, all or none',
       body: writeBatchSchema,
-      readBody: express.json({ limit: LIMITS.uploadBytes }),
+      readBody: express.json({ limit: LIMITS.uploadBytes, type: () => true }),
       reply: z.object({ applied: z.int() }),
     },
     async ({ context, caller, body }) => ({

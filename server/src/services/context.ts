@@ -13,6 +13,8 @@ export interface Context {
   log: Logger;
   identity: Identity;
   feeds: Feeds;
+  /** The built script of the CSV thread. A server run from source has none. */
+  csvThread?: string;
   /** Shows a line to whoever runs the server. */
   print(line: string): void;
   /** Runs work that no request waits for. Shutdown does wait for it. */

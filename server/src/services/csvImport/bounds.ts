@@ -1,4 +1,4 @@
-/** Reading holds up the server, so each step is bounded before it starts. */
+/** Each step of reading is bounded before it starts, in time and in memory. */
 import { LIMITS } from '@pit/core/limits';
 import { Refusal } from '@pit/core/refusal';
 

@@ -1,10 +1,9 @@
 import type { CsvOptions, CsvPreview } from '@pit/core/schemas/csvImport';
 import type { ReviewRow } from '@pit/core/schemas/review';
-import { readRecords } from '../../db/records';
 import type { Context } from '../context';
 import type { Caller } from '../sessions';
 import { todayOf } from '../users';
-import { readCsv } from './readCsv';
+import { readCsvAside } from './offThread';
 import { resolveIsins } from './resolveIsins';
 
 /** A write would be refused for such a date, and the whole import with it. */
@@ -27,16 +26,14 @@ export async function previewCsv(
   caller: Caller,
   bytes: Buffer,
   options: CsvOptions,
+  signal: AbortSignal,
 ): Promise<CsvPreview> {
-  const preview = readCsv(bytes, options);
+  const preview = await readCsvAside(context, bytes, options, signal);
   const today = todayOf(context, caller);
   const rows = await resolveIsins(context, preview.rows);
-  const stored = await readRecords(
-    context.db,
-    'payments',
-    caller.id,
-    'AND id = ANY($2)',
-    [preview.payments.map(({ id }) => id)],
+  const stored = await context.db.query<{ id: string }>(
+    'SELECT id FROM payments WHERE user_id = $1 AND id = ANY($2)',
+    [caller.id, preview.payments.map(({ id }) => id)],
   );
   const saved = new Set(stored.map(({ id }) => id));
   return {

@@ -14,7 +14,7 @@ export interface FileRecord {
 /** Nothing that is imported is nearly as long. */
 const MAX_CELL_CHARACTERS = 1000;
 
-/** Detection would hold up the server for seconds on a whole large file. */
+/** Detection would take seconds on a whole large file. */
 const SAMPLE_BYTES = 2 ** 20;
 const SEPARATOR_SAMPLE = 2 ** 16;
 
