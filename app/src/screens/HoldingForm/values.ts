@@ -1,7 +1,7 @@
 import { guessInstrument } from '@pit/core/imports/guessInstrument';
 import { normalizeSymbol } from '@pit/core/holdings/symbols';
 import type { Currency } from '@pit/core/money/currencies';
-import { Dec } from '@pit/core/money/decimal';
+import { sameFigure } from '@pit/core/money/decimal';
 import {
   isTradable,
   type Holding,
@@ -111,7 +111,7 @@ export const currencyOf = (
 
 function differs(text: string, stored: string | null): boolean {
   const typed = understoodAmount(text);
-  return typed !== null && !(stored !== null && new Dec(typed).eq(stored));
+  return typed !== null && !sameFigure(typed, stored);
 }
 
 /** Whether the edit changes what income is earned on, and so needs a date. */

@@ -1,4 +1,3 @@
-import { Dec } from '@pit/core/money/decimal';
 import { between } from '@pit/core/schemas/fields';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,21 +8,19 @@ import { Label } from '../../components/Label';
 import { Slider } from '../../components/Slider';
 import { fieldError } from '../../i18n/fieldError';
 import { formatPercent } from '../../i18n/format';
+import { fractionOf, percentOf } from '../../i18n/percents';
 import { amountText, typedAmount } from '../../i18n/typedAmount';
 import { styles } from './styles';
 import type { Rates } from './useRates';
 
 /** The slider counts in tenths of a percent. */
-const STEPS = { min: 20, max: 60, perWhole: 1000 };
+const STEPS = { min: 20, max: 60, perPercent: 10 };
 
-const typedReturnSchema = between('-100', '100').transform(percent =>
-  new Dec(percent).div(100).toDecimalPlaces(10).toFixed(),
-);
+const typedReturnSchema = between('-100', '100').transform(fractionOf);
 
-const asPercent = (fraction: string) => new Dec(fraction).times(100).toFixed();
-const rateAt = (step: number) => new Dec(step).div(STEPS.perWhole).toFixed();
+const rateAt = (step: number) => fractionOf(step / STEPS.perPercent);
 const wordRate = (fraction: string) =>
-  formatPercent(asPercent(fraction), { exact: true });
+  formatPercent(percentOf(fraction), { exact: true });
 
 interface Props {
   rates: Rates;
@@ -58,7 +55,9 @@ export function Assumptions({ rates, onChange }: Props) {
         <Slider
           min={STEPS.min}
           max={STEPS.max}
-          value={Math.round(Number(rates.withdrawalRate) * STEPS.perWhole)}
+          value={Math.round(
+            Number(percentOf(rates.withdrawalRate)) * STEPS.perPercent,
+          )}
           onChange={step => onChange({ withdrawalRate: rateAt(step) })}
           label={t('withdrawalRate')}
           valueText={wordRate(rates.withdrawalRate)}
@@ -79,7 +78,7 @@ export function Assumptions({ rates, onChange }: Props) {
         signed
         unit="%"
         label={t('expectedReturn')}
-        value={typed ?? amountText(asPercent(rates.expectedReturn))}
+        value={typed ?? amountText(percentOf(rates.expectedReturn))}
         error={problem && fieldError(problem.message)}
         onChange={type}
         onBlur={() => !problem && setTyped(null)}

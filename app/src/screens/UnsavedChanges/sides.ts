@@ -1,4 +1,3 @@
-import { Dec } from '@pit/core/money/decimal';
 import {
   isTradable,
   type Holding,
@@ -18,6 +17,7 @@ import {
 } from '../../i18n/format';
 import type { unsaved } from '../../i18n/en/unsaved';
 import { i18n } from '../../i18n/i18n';
+import { percentOf } from '../../i18n/percents';
 import type { NotSaved } from '../../store/selectors/unsaved';
 
 export interface Fact {
@@ -29,11 +29,9 @@ type FieldName = keyof typeof unsaved.fields;
 type Words = Partial<Record<FieldName, string | false | null>>;
 
 const date = (value?: string | null) => value && formatDate(value);
-const percent = (value?: string | Dec | null) =>
-  value && !new Dec(value).isZero()
-    ? formatPercent(value, { exact: true })
-    : null;
-const fraction = (value: string) => percent(new Dec(value).times(100));
+const percent = (value?: string | null) =>
+  value && Number(value) !== 0 ? formatPercent(value, { exact: true }) : null;
+const fraction = (value: string) => percent(percentOf(value));
 const onOff = (on: boolean) => i18n.t(on ? 'unsaved:on' : 'unsaved:off');
 
 function holdingWords(holding: HoldingFields): Words {
