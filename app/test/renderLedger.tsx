@@ -1,28 +1,13 @@
-import {
-  createNavigationContainerRef,
-  NavigationContainer,
-} from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Text } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Overlays } from '../src/components/Overlays';
 import { HoldingDetail } from '../src/screens/HoldingDetail';
 import { HoldingForm } from '../src/screens/HoldingForm';
 import { Holdings } from '../src/screens/Holdings';
 import { Income } from '../src/screens/Income';
 import { PaymentForm } from '../src/screens/PaymentForm';
 import { UnsavedChanges } from '../src/screens/UnsavedChanges';
-import { flushQueue } from '../src/store/actions';
-import { selectPortfolio } from '../src/store/selectors/portfolio';
-import { renderWithStore } from './renderWithStore';
-import type { AppOptions } from './signedInApp';
-
-const NOW = '2026-11-18T09:12:00.000Z';
+import { NOW, renderStack, type StackOptions } from './renderStack';
 
 const SCREENS = {
-  Start: () => <Text>Start</Text>,
-  Paywall: () => <Text>Stand-in for the Paywall</Text>,
   Holdings,
   HoldingDetail,
   HoldingForm,
@@ -31,37 +16,11 @@ const SCREENS = {
   UnsavedChanges,
 };
 
-const Stack = createNativeStackNavigator();
-
-/** Opens one of the screens of holdings and income, in a real navigator. */
-export async function renderLedger(
+/** Opens one of the screens of holdings and income, which lead to each other. */
+export const renderLedger = (
   name: keyof typeof SCREENS,
-  { params, ...options }: AppOptions & { params?: object } = {},
-) {
-  const navigation = createNavigationContainerRef();
-  const app = await renderWithStore(
-    <GestureHandlerRootView>
-      <NavigationContainer
-        ref={navigation}
-        initialState={{ routes: [{ name: 'Start' }, { name, params }] }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {Object.entries(SCREENS).map(([route, Screen]) => (
-            <Stack.Screen key={route} name={route} component={Screen} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
-      <Overlays />
-    </GestureHandlerRootView>,
-    { now: NOW, ...options },
-  );
-  await act(async () => {});
-  return {
-    ...app,
-    route: () => navigation.getCurrentRoute()?.name,
-    shown: () => selectPortfolio(app.store.getState()),
-    flush: () => act(() => app.store.dispatch(flushQueue())),
-  };
-}
+  options?: StackOptions,
+) => renderStack(SCREENS, name, options);
 
 /** Does not wait for the handler, which may itself wait for a dialog. */
 export const press = (element: Parameters<typeof fireEvent.press>[0]) =>

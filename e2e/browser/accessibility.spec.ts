@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { axeFaults } from './support/axeFaults';
 import { visitEveryScreen } from './support/everyScreen';
 import { expect } from './support/fixtures';
 import { setTextScale } from './support/largeText';
@@ -16,14 +16,6 @@ test.use({
     provide({ ...ai.speechEnv, ...feed.env }),
 });
 test.describe.configure({ timeout: 300_000 });
-
-async function axeFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .setLegacyMode()
-    .analyze();
-  return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
-}
 
 /** Set SCREENSHOTS to a folder to keep a tall picture of each screen. */
 async function keepPicture(page: Page, name: string) {

@@ -1,4 +1,3 @@
-import { startFeedStandIn } from '../../server/test/feedStandIn';
 import { stock } from '../../server/test/holdings';
 import { expect } from './support/fixtures';
 import {
@@ -11,8 +10,6 @@ import {
   saveForm,
 } from './support/ledger';
 import { test } from './support/standIns';
-
-type Feed = Awaited<ReturnType<typeof startFeedStandIn>>;
 
 test.use({
   serverEnv: ({ feed }, provide) => {

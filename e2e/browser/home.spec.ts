@@ -1,7 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { startFeedStandIn } from '../../server/test/feedStandIn';
 import { cash, deposit, stock } from '../../server/test/holdings';
+import { axeFaults } from './support/axeFaults';
 import { expect, startPagesServer, test } from './support/fixtures';
+import { layoutFaults } from './support/layoutFaults';
 import { addHolding, holdingRow } from './support/ledger';
 import { enterCode, openTab, signIn } from './support/signIn';
 
@@ -97,7 +98,7 @@ test('a missing price is fixed from Home in one tap', async ({
   await expect(page.getByTestId('caveat-manual_price')).toBeVisible();
 });
 
-test('Home and its breakdowns pass axe and fit 320 points', async ({
+test('Home and its breakdowns fit 13-digit income and spending into 320 points', async ({
   page,
   server,
   openAs,
@@ -109,18 +110,8 @@ test('Home and its breakdowns pass axe and fit 320 points', async ({
   await page.setViewportSize({ width: 320, height: 568 });
   await openAs(user);
   async function check() {
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa'])
-      .analyze();
-    expect(violations.map(({ id, nodes }) => [id, nodes[0]?.html])).toEqual([]);
-    const cutOff = await page
-      .locator('[dir=auto]')
-      .evaluateAll(texts =>
-        texts
-          .filter(text => text.getBoundingClientRect().right > 320)
-          .map(text => text.textContent),
-      );
-    expect(cutOff).toEqual([]);
+    expect(await axeFaults(page)).toEqual([]);
+    expect(await layoutFaults(page)).toEqual([]);
   }
   await check();
   for (const number of ['net-worth', 'monthly-income', 'coverage']) {

@@ -18,8 +18,7 @@ async function overfullExport(server) {
   return { name: 'export.json', buffer };
 }
 
-async function filledUser(server) {
-  const user = await server.newUser({ settings: null });
+async function fill(user) {
   await user.addHolding(
     stock('ACME', '1200.5', {
       name: LONG_NAME,
@@ -30,7 +29,6 @@ async function filledUser(server) {
   await user.addHolding(cash('1234567890123.45'));
   await user.addHolding(deposit('480000', '3', { heldSince: '2025-01-15' }));
   await user.addPayment(rent('1780', '2025-01-05', { name: 'Studio' }));
-  return user;
 }
 
 /** Walks a new account through the app, and calls `check` on each screen. */
@@ -47,7 +45,7 @@ export async function visitEveryScreen(page: Page, server, feed, check: Check) {
       currency: 'USD',
     },
   ]);
-  const user = await filledUser(server);
+  const user = await server.newUser({ settings: null });
   await page.goto(server.url);
   await see('Sign-in', 'email');
   await shown('email').fill(user.email);
@@ -61,6 +59,15 @@ export async function visitEveryScreen(page: Page, server, feed, check: Check) {
   await shown('spending').fill('12400');
   await tap('finish');
 
+  await page.getByText('Add your first holding').waitFor();
+  await see('Home empty', 'net-worth');
+  await tap('tab-Holdings');
+  await see('Holdings empty', 'no-holdings');
+  await tap('tab-Income');
+  await see('Income empty', 'no-income');
+
+  await fill(user);
+  await page.reload();
   await see('Home', 'allocation');
   await visit('Net worth', 'net-worth', 'breakdown-total');
   await visit('Passive income', 'monthly-income', 'breakdown-total');

@@ -42,7 +42,7 @@ test('it deletes without a swipe, and goes back with an undo on offer', async ()
   expect(screen.queryByTestId('fact-gain')).toBeNull();
   await tap('delete-holding');
   await tap('dialog-confirm');
-  expect(app.route()).toBe('Start');
+  expect(app.route()).toBe('Tabs');
   expect(screen.getByTestId('snackbar')).toHaveTextContent(
     'Holding 1 deletedUndo',
   );

@@ -39,7 +39,7 @@ test('an amount shows as it was understood, and a double tap saves it once', asy
   expect(app.shown().holdings).toMatchObject([
     { manualValue: '2500.75', revision: 1 },
   ]);
-  expect(app.route()).toBe('Start');
+  expect(app.route()).toBe('Tabs');
 });
 
 test('a price is never taken for an amount when the type changes', async () => {
@@ -185,7 +185,7 @@ test('leaving asks only once something is typed', async () => {
 
   await fill({ quantity: '' });
   await back();
-  expect(app.route()).toBe('Start');
+  expect(app.route()).toBe('Tabs');
 });
 
 test('text in the symbol search outlives a change of type, and leaving asks first', async () => {

@@ -30,7 +30,7 @@ test('a doubt stays marked until its field is corrected', async () => {
   await fill({ 'row-quantity': '1,250.5' });
   expect(screen.queryByTestId('doubts')).toBeNull();
   await confirm(app);
-  expect(app.holdings()).toMatchObject([
+  expect(app.shown().holdings).toMatchObject([
     { symbol: 'KO', quantity: '1250.5', source: 'screenshot' },
   ]);
 });
@@ -47,8 +47,8 @@ test.each([
     await confirm(app);
     expect(
       app
-        .holdings()
-        .map(holding => holding.quantity)
+        .shown()
+        .holdings.map(holding => holding.quantity)
         .sort(),
     ).toEqual(quantities);
   },
@@ -67,7 +67,7 @@ test('a row that is no number blocks the save and loses nothing', async () => {
   await fill({ 'row-quantity': 'many' });
   await tap('confirm-review');
   expect(screen.getByTestId('row-quantity-error')).toBeOnTheScreen();
-  expect([app.route(), app.holdings()]).toEqual(['Subject', []]);
+  expect([app.route(), app.shown().holdings]).toEqual(['Screen', []]);
 });
 
 test('the market and currency of a name follow the symbol that is typed', async () => {
@@ -75,7 +75,7 @@ test('the market and currency of a name follow the symbol that is typed', async 
   const app = await review([row('Allianz', unknown)]);
   await fill({ 'row-symbol': 'alv.de' });
   await confirm(app);
-  expect(app.holdings()).toMatchObject([
+  expect(app.shown().holdings).toMatchObject([
     { name: 'Allianz', symbol: 'ALV.DE', market: 'EU', currency: 'EUR' },
   ]);
 });
@@ -84,16 +84,16 @@ test('rows past the free limit open the Paywall, and fewer rows save', async () 
   const writes = Array.from({ length: 14 }, (_, index) => held(index + 1));
   const app = await review([row('KO'), row('PEP')], { writes });
   await tap('confirm-review');
-  expect([app.route(), app.holdings().length]).toEqual(['Paywall', 14]);
+  expect([app.route(), app.shown().holdings.length]).toEqual(['Paywall', 14]);
   await app.goBack();
   await act(async () => fireEvent.press(screen.getByLabelText('Save PEP')));
   await confirm(app);
-  expect(app.holdings()).toHaveLength(15);
+  expect(app.shown().holdings).toHaveLength(15);
 });
 
 test('leaving a screenshot’s rows asks first', async () => {
   const app = await review([row('KO')]);
   await app.goBack();
   expect(screen.getByTestId('dialog')).toBeOnTheScreen();
-  expect(app.route()).toBe('Subject');
+  expect(app.route()).toBe('Screen');
 });
