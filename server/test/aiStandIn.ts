@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import express from 'express';
+import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 
+type Body = Request['body'];
 type Behaviour = 'answer' | 'hang' | 'junk' | 'fail' | 'cut-short';
 
 /**
@@ -13,30 +14,33 @@ export async function startAiStandIn() {
   const state = {
     behaviour: 'answer' as Behaviour,
     /** The chat reply, or a function of the request's JSON body. */
-    reply: 'Stand-in reply.' as string | ((body) => string | Promise<string>),
+    reply: 'Stand-in reply.' as
+      string | ((body: Body) => string | Promise<string>),
     transcript: 'Stand-in transcript.',
     /** Oldest first. `body` is the JSON, or the form's text fields. */
-    requests: [] as { path; headers; body; file?: Express.Multer.File }[],
+    requests: [] as Pick<Request, 'path' | 'headers' | 'body' | 'file'>[],
     /** Hanging requests whose caller has not given up yet. */
     hanging: 0,
   };
 
-  const serve = answer => async (request, response) => {
-    const { path, headers, body, file } = request;
-    state.requests.push({ path, headers, body, file });
-    if (state.behaviour === 'hang') {
-      state.hanging++;
-      response.once('close', () => state.hanging--);
-    } else if (state.behaviour === 'junk') {
-      response.type('html').send('<html>Stand-in junk</html>');
-    } else if (state.behaviour === 'fail') {
-      response.status(500).json({ error: { message: 'Stand-in failure' } });
-    } else {
-      response.json(await answer(body));
-    }
-  };
+  const serve =
+    (answer: (body: Body) => unknown) =>
+    async (request: Request, response: Response) => {
+      const { path, headers, body, file } = request;
+      state.requests.push({ path, headers, body, file });
+      if (state.behaviour === 'hang') {
+        state.hanging++;
+        response.once('close', () => state.hanging--);
+      } else if (state.behaviour === 'junk') {
+        response.type('html').send('<html>Stand-in junk</html>');
+      } else if (state.behaviour === 'fail') {
+        response.status(500).json({ error: { message: 'Stand-in failure' } });
+      } else {
+        response.json(await answer(body));
+      }
+    };
 
-  const completion = async body => ({
+  const completion = async (body: Body) => ({
     id: 'stand-in',
     object: 'chat.completion',
     created: 0,

@@ -1,5 +1,6 @@
-import { createHash } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
+import { createHash, type KeyObject } from 'node:crypto';
+import type { Request, RequestHandler, Response } from 'express';
+import { jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import { ecKeys, pemOf, rsaKeys, startLoopback } from './standInParts';
 
 /** A STAND-IN for Apple's sign-in service. A code is its subject, and works once. */
@@ -7,7 +8,7 @@ export async function startAppleStandIn() {
   const host = await startLoopback();
   const [apple, team] = [rsaKeys(), ecKeys()];
   const revoked: string[] = [];
-  const sign = (claims, key = apple.privateKey) =>
+  const sign = (claims: JWTPayload, key = apple.privateKey) =>
     new SignJWT({
       iss: host.url,
       aud: 'app.example',
@@ -19,7 +20,10 @@ export async function startAppleStandIn() {
   const spentCodes = new Set<string>();
   /** Apple answers 400 with an OAuth error code. */
   const refuseIf =
-    (error: string, isWrong) =>
+    (
+      error: string,
+      isWrong: (body: Request['body']) => unknown,
+    ): RequestHandler =>
     async ({ body }, response, next) =>
       (await isWrong(body)) ? response.status(400).json({ error }) : next();
   const checkSecret = refuseIf('invalid_client', body =>
@@ -52,7 +56,7 @@ export async function startAppleStandIn() {
       '/auth/token',
       checkSecret,
       checkGrant,
-      async ({ body }, response) => {
+      async ({ body }: Request, response: Response) => {
         spentCodes.add(body.code);
         response.json({
           access_token: `access-${body.code}`,
@@ -70,7 +74,7 @@ export async function startAppleStandIn() {
 
   return Object.assign(host, {
     revoked,
-    tokenFor: (nonce: string, claims, key?) =>
+    tokenFor: (nonce: string, claims: JWTPayload, key?: KeyObject) =>
       sign(
         { nonce: createHash('sha256').update(nonce).digest('hex'), ...claims },
         key,

@@ -35,7 +35,7 @@ export async function drawScreen(rows: string[][], { dark = false } = {}) {
   });
   const texts = await Promise.all([
     write('Portfolio', 50, 60),
-    ...rows.flatMap(([title, below, value], index) => [
+    ...rows.flatMap(([title = '', below = '', value = ''], index) => [
       write(title, 50, 220 + index * 160),
       write(below, 50, 268 + index * 160, '#85898f'),
       write(value, 720, 220 + index * 160),
@@ -69,6 +69,6 @@ export function silence(seconds: number) {
 export function formWith(name: string, bytes: Uint8Array, fields = {}) {
   const form = new FormData();
   Object.entries<string>(fields).forEach(field => form.set(...field));
-  form.set(name, new Blob([bytes]), 'upload');
+  form.set(name, new Blob([new Uint8Array(bytes)]), 'upload');
   return form;
 }

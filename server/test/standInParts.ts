@@ -1,22 +1,26 @@
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, type KeyObject } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import express from 'express';
+import express, { type Express } from 'express';
 
 export const ecKeys = () => generateKeyPairSync('ec', { namedCurve: 'P-256' });
 export const rsaKeys = () =>
   generateKeyPairSync('rsa', { modulusLength: 2048 });
-export const pemOf = key =>
-  key.export({ type: key.type === 'public' ? 'spki' : 'pkcs8', format: 'pem' });
+export const pemOf = (key: KeyObject) =>
+  key
+    .export({ type: key.type === 'public' ? 'spki' : 'pkcs8', format: 'pem' })
+    .toString();
 
 /** A loopback server that can be `down`, with a folder for its made-up keys. */
 export async function startLoopback() {
   const folder = mkdtempSync(join(tmpdir(), 'stand-in-'));
-  const app = express().use(express.urlencoded(), (_request, response, next) =>
-    host.down ? response.sendStatus(503) : next(),
+  const app: Express = express().use(
+    express.urlencoded(),
+    (_request, response, next): unknown =>
+      host.down ? response.sendStatus(503) : next(),
   );
   const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');

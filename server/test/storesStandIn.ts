@@ -1,9 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
+import type { RequestHandler } from 'express';
+import { jwtVerify, SignJWT, type JWTPayload } from 'jose';
 import jsrsasign from 'jsrsasign';
 import { ecKeys, pemOf, rsaKeys, startLoopback } from './standInParts';
 
 const APP = 'app.example';
+
+interface Sale {
+  id: string;
+  app: string;
+  product: string;
+  expires?: string;
+  test?: boolean;
+  forged?: boolean;
+  refunded?: boolean;
+  over?: boolean;
+}
+type Answer = (sale: Sale) => unknown;
 
 /** A made-up root, intermediate and leaf, marked as Apple marks its own. */
 function makeChain() {
@@ -22,19 +35,19 @@ function makeChain() {
         subject: { str: `/CN=Stand-in ${level}` },
         notbefore: '200101000000Z',
         notafter: '491231000000Z',
-        sbjpubkey: pemOf(keys[level].publicKey),
+        sbjpubkey: pemOf(keys[level]!.publicKey),
         ext,
         sigalg: 'SHA256withECDSA',
-        cakey: pemOf(keys[issuer].privateKey),
+        cakey: pemOf(keys[issuer]!.privateKey),
       }).getPEM();
     },
   );
   const x5c = pems.map(pem => pem.replace(/-----.*-----|\s/g, '')).reverse();
-  const sign = payload =>
+  const sign = (payload: JWTPayload) =>
     new SignJWT(payload)
       .setProtectedHeader({ alg: 'ES256', x5c })
-      .sign(keys[2].privateKey);
-  return { root: pems[0], sign };
+      .sign(keys[2]!.privateKey);
+  return { root: pems[0]!, sign };
 }
 
 /** A STAND-IN for both stores. A test changes a sale to renew or refund it. */
@@ -43,8 +56,8 @@ export async function startStoresStandIn() {
   const [chain, forger] = [makeChain(), makeChain()];
   const [apiKey, serviceKey] = [ecKeys(), rsaKeys()];
   const sales = new Map();
-  const environmentOf = sale => (sale.test ? 'Sandbox' : 'Production');
-  const transactionOf = (sale, signer = chain) =>
+  const environmentOf = (sale: Sale) => (sale.test ? 'Sandbox' : 'Production');
+  const transactionOf = (sale: Sale, signer = chain) =>
     signer.sign({
       originalTransactionId: sale.id,
       bundleId: sale.app,
@@ -55,13 +68,13 @@ export async function startStoresStandIn() {
     });
 
   const appStore =
-    answer =>
+    (answer: Answer): RequestHandler =>
     async ({ params, headers }, response) => {
-      await jwtVerify(headers.authorization.slice(7), apiKey.publicKey);
+      await jwtVerify(headers.authorization!.slice(7), apiKey.publicKey);
       response.json(await answer(sales.get(params.id)));
     };
   const play =
-    answer =>
+    (answer: Answer): RequestHandler =>
     ({ params, headers }, response) => {
       const sale = sales.get(params.id);
       if (headers.authorization !== 'Bearer access') {
@@ -129,7 +142,7 @@ export async function startStoresStandIn() {
 
   return Object.assign(host, {
     /** `body` is what the phone would send to `POST /billing/store`. */
-    async sell(store: string, details) {
+    async sell(store: string, details: Partial<Sale>) {
       const sale = {
         id: randomUUID(),
         app: APP,
