@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Home, newHomePlace } from '../components/Home';
-import { TabBar } from '../components/TabBar';
 import type { Destination } from '../config/destination';
 import type { FirstFrame } from '../services/storage/firstFrame';
 import { styles } from './styles';
@@ -13,15 +12,14 @@ const afterPaint = () =>
   );
 
 /**
- * Draws Home's three numbers from the stored first frame, then the cards below
- * them, and only then loads the store, the navigator and their libraries. Those
- * take over in one step, and never in the middle of a tap or a scroll.
+ * Draws Home's three numbers from the stored first frame, then the cards and
+ * the tab bar below them, and only then loads the store, the navigator and their
+ * libraries. Those take over in one step, never in the middle of a tap or scroll.
  */
 export function Launch({ frame }: { frame: FirstFrame | null }) {
   const [place] = useState(newHomePlace);
   const [tapped, setTapped] = useState<Destination | null>(null);
-  const [cards, setCards] =
-    useState<typeof import('../components/HomeCards')>();
+  const [below, setBelow] = useState<typeof import('./secondFrame')>();
   const [rest, setRest] = useState<typeof import('./LiveApp')>();
   const [failure, setFailure] = useState<unknown>();
   const [live, setLive] = useState(false);
@@ -31,7 +29,7 @@ export function Launch({ frame }: { frame: FirstFrame | null }) {
     async function load() {
       if (frame) {
         await afterPaint();
-        setCards(await import('../components/HomeCards'));
+        setBelow(await import('./secondFrame'));
         await afterPaint();
       }
       setRest(await import('./LiveApp'));
@@ -62,9 +60,15 @@ export function Launch({ frame }: { frame: FirstFrame | null }) {
   return (
     <View style={styles.page} {...handlers}>
       <Home {...shared} onScroll={stir}>
-        {cards && <cards.HomeCards {...shared} />}
+        {below && <below.HomeCards {...shared} />}
       </Home>
-      <TabBar current="Home" labels={frame.words.tabs} onOpen={setTapped} />
+      {below && (
+        <below.TabBar
+          current="Home"
+          labels={frame.words.tabs}
+          onOpen={setTapped}
+        />
+      )}
     </View>
   );
 }

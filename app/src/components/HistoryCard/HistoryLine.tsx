@@ -8,8 +8,7 @@ import {
   Svg,
 } from 'react-native-svg';
 import type { ChartWords } from '../../i18n/homeWords';
-import { colors, COLUMN_WIDTH, space } from '../../styles/theme';
-import { ChartGradient } from '../ChartGradient';
+import { colors, COLUMN_WIDTH, gradients, space } from '../../styles/theme';
 import { curveThrough } from './curve';
 
 const HEIGHT = 72;
@@ -26,7 +25,17 @@ export function HistoryLine({ points }: Pick<ChartWords, 'points'>) {
       viewBox={`0 0 ${width} ${HEIGHT}`}
       preserveAspectRatio="none">
       <Defs>
-        <ChartGradient id="history" x2={width} y2={0} />
+        <LinearGradient
+          id="history"
+          gradientUnits="userSpaceOnUse"
+          x1={0}
+          y1={0}
+          x2={width}
+          y2={0}>
+          {gradients.chart.map((color, at, { length }) => (
+            <Stop key={color} offset={at / (length - 1)} stopColor={color} />
+          ))}
+        </LinearGradient>
         <LinearGradient id="under" x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor={colors.mint} stopOpacity={0.32} />
           <Stop offset={1} stopColor={colors.mint} stopOpacity={0} />

@@ -1,21 +1,12 @@
 import { useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { colors } from '../../styles/theme';
-import { styles } from './styles';
+import { styles, tones } from './styles';
 import { scaleThatFits, TextScaleLimit } from './textScale';
 
 type Variant =
   'amount' | 'title' | 'heading' | 'subheading' | 'body' | 'small' | 'caption';
 
-export type Tone =
-  | 'ink'
-  | 'secondary'
-  | 'secondaryOnGradient'
-  | 'gain'
-  | 'danger'
-  | 'warning'
-  | 'onInk'
-  | 'accentOnInk';
+export type Tone = keyof typeof tones;
 
 interface Props extends TextProps {
   /** Sizes 36, 24, 20, 16 (these four are bold), then 16, 14 and 12. */
@@ -47,7 +38,7 @@ export function Label({
         styles[variant],
         weight && styles[weight],
         align && styles[align],
-        { color: colors[tone] },
+        tones[tone],
         style,
       ]}
     />

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { fonts } from '../../styles/theme';
+import { colors, fonts } from '../../styles/theme';
 
 export const styles = StyleSheet.create({
   amount: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
@@ -15,4 +15,15 @@ export const styles = StyleSheet.create({
   bold: { fontFamily: fonts.bold },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
+});
+
+export const tones = StyleSheet.create({
+  ink: { color: colors.ink },
+  secondary: { color: colors.secondary },
+  secondaryOnGradient: { color: colors.secondaryOnGradient },
+  gain: { color: colors.gain },
+  danger: { color: colors.danger },
+  warning: { color: colors.warning },
+  onInk: { color: colors.onInk },
+  accentOnInk: { color: colors.accentOnInk },
 });

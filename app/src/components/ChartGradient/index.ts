@@ -1,1 +1,0 @@
-export { ChartGradient } from './ChartGradient';

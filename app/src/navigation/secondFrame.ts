@@ -1,0 +1,2 @@
+export { HomeCards } from '../components/HomeCards';
+export { TabBar } from '../components/TabBar';
