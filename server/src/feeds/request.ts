@@ -1,4 +1,3 @@
-import axios from 'axios';
 import type { Source } from './description';
 import { FeedFailure } from './failure';
 import type { Question, Reply } from './reading';
@@ -57,10 +56,10 @@ function checkStatus(status: number, retryAfter: unknown): void {
 }
 
 function failureOf(error: unknown, { timeoutMs }: Source): FeedFailure {
-  if (axios.isCancel(error)) {
+  const { code = 'no code', message } = error as NodeJS.ErrnoException;
+  if (code === 'ERR_CANCELED') {
     return new FeedFailure('timeout', `No reply within ${timeoutMs} ms.`);
   }
-  const { code = 'no code', message } = error as NodeJS.ErrnoException;
   return message.startsWith('maxContentLength')
     ? new FeedFailure('too_large', `The reply is over ${MAX_REPLY_MB} MB.`)
     : new FeedFailure('unreachable', `The request failed (${code}).`);
@@ -73,6 +72,7 @@ export async function send(
   now: Date,
   stopping?: AbortSignal,
 ): Promise<Reply> {
+  const { default: axios } = await import('axios');
   const address = addressOf(source, question, now);
   const isLocal = /^(127\.[\d.]+|localhost|\[::1\])$/.test(address.hostname);
   // The timeout of axios alone would let a slow drip of bytes go on forever.

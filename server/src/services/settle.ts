@@ -1,4 +1,5 @@
 import { dueBookings } from '@pit/core/income/bookings';
+import type { Portfolio } from '@pit/core/portfolio';
 import type { Reminder } from '@pit/core/reminders/reminder';
 import type { User } from '../db/models/accounts';
 import type { Context } from './context';
@@ -13,24 +14,28 @@ import type { Caller } from './sessions';
 import { dueSnapshots } from './snapshots';
 import { storeChanges, todayOf, withUser } from './users';
 
+const isSettled = (context: Context, user: User) =>
+  user.settledOn === todayOf(context, user) && user.settledSeq === user.seq;
+
 /**
  * Brings a user up to today: books the dividends, interest and recurring
  * entries that are due, however long ago, takes today's snapshot and raises
- * the milestone. Call it inside `withUser`. It gives the reminders that are
- * due, and records none.
+ * the milestone. Call it inside `withUser`, with the whole portfolio if it is
+ * at hand. It gives the reminders that are due, and records none.
  */
 export async function settleUser(
   context: Context,
   user: User,
+  whole?: Portfolio,
 ): Promise<Reminder[]> {
-  const today = todayOf(context, user);
-  const booksDue = user.settledOn !== today;
-  if (!booksDue && user.settledSeq === user.seq) {
+  if (!whole && isSettled(context, user)) {
     return [];
   }
+  const today = todayOf(context, user);
   // A write books what it causes, so within a day only the snapshot is due.
+  const booksDue = whole || user.settledOn !== today;
   const load = booksDue ? loadPortfolio : loadNumbersInput;
-  const portfolio = await load(context, user);
+  const portfolio = whole ?? (await load(context, user));
   const payments = booksDue ? dueBookings(portfolio, context.clock()) : [];
   await storeChanges(context, user, {
     payments,
@@ -65,10 +70,13 @@ export async function withPaymentsBooked(
 /** Also finds a milestone that only a new rate or price has brought. */
 export const settleReminders = (context: Context, userId: string) =>
   withUser(context, userId, async user => {
-    const reminders = await settleUser(context, user);
-    if (hasMilestoneAhead(user)) {
-      const portfolio = await loadNumbersInput(context, user);
-      reminders.push(...(await raiseMilestone(context, user, portfolio)));
-    }
+    const reminders =
+      isSettled(context, user) && hasMilestoneAhead(user)
+        ? await raiseMilestone(
+            context,
+            user,
+            await loadNumbersInput(context, user),
+          )
+        : await settleUser(context, user);
     await recordReminders(context, user, reminders);
   });

@@ -8,6 +8,7 @@ import {
   type NoteRequest,
   type QuestionRequest,
 } from '@pit/core/schemas/assistant';
+import { monthOf } from '@pit/core/time/calendar';
 import type { User } from '../../db/models/accounts';
 import { readRecords } from '../../db/records';
 import { askModel, hasAi } from '../ai/chat';
@@ -15,6 +16,7 @@ import type { Context } from '../context';
 import { loadNumbersInput } from '../portfolio';
 import { readQuota, withQuota } from '../quota';
 import { countTry } from '../rateLimits';
+import { todayOf } from '../users';
 import { INCOMPLETE, monthFacts, topicFacts, type Facts } from './facts';
 import { statesOnly } from './figureCheck';
 
@@ -93,7 +95,8 @@ async function draft(context: Context, user: User, job: Job): Promise<Draft> {
   return { answered: true, ...result, quota };
 }
 
-function readHistory(context: Context, user: User) {
+/** The history from the last day before `month` on. */
+function readHistory(context: Context, user: User, month: string) {
   if (!user.settings.baseCurrency) {
     throw new Refusal('invalid', 'Choose a base currency first.');
   }
@@ -102,7 +105,14 @@ function readHistory(context: Context, user: User) {
       await loadNumbersInput(context, user),
       context.clock(),
     ),
-    snapshots: await readRecords(context.db, 'snapshots', user.id),
+    snapshots: await readRecords(
+      context.db,
+      'snapshots',
+      user.id,
+      `AND date >= (SELECT coalesce(max(date), $2) FROM snapshots
+         WHERE user_id = $1 AND date < $2)`,
+      [`${month}-01`],
+    ),
   }));
 }
 
@@ -112,7 +122,7 @@ export async function draftNote(
   { month, ...request }: NoteRequest,
   signal: AbortSignal,
 ): Promise<Draft> {
-  const { numbers, snapshots } = await readHistory(context, user);
+  const { numbers, snapshots } = await readHistory(context, user, month);
   const facts = monthFacts(numbers, snapshots, month, request.locale);
   return draft(context, user, {
     ...request,
@@ -137,7 +147,8 @@ export async function draftAnswer(
   { text, ...request }: QuestionRequest,
   signal: AbortSignal,
 ): Promise<Draft> {
-  const { numbers, snapshots } = await readHistory(context, user);
+  const month = monthOf(todayOf(context, user));
+  const { numbers, snapshots } = await readHistory(context, user, month);
   const facts = topicFacts(numbers, snapshots, request.locale);
   const [topic] =
     entriesOf(SUGGESTED_QUESTIONS).find(

@@ -6,6 +6,7 @@ import { computeNumbers, type Numbers } from '@pit/core/numbers/numbers';
 import { valueAndShare } from '@pit/core/numbers/summary';
 import { Refusal } from '@pit/core/refusal';
 import { isTradable } from '@pit/core/schemas/holding';
+import type { Payment } from '@pit/core/schemas/payment';
 import { stringify } from 'csv-stringify/sync';
 import type { User } from '../../db/models/accounts';
 import type { Context } from '../context';
@@ -81,23 +82,18 @@ function holdingsTable(numbers: Numbers): string {
 
 function paymentsTable(numbers: Numbers): string {
   const holdings = byId(numbers.portfolio.holdings);
-  const rows = paymentRows(numbers).map(({ payment, name, value }) => ({
-    ...payment,
-    name,
-    value,
-    holding: holdings.get(payment.holdingId ?? ''),
-  }));
-  return table(rows, {
-    Date: row => row.payDate,
-    Kind: row => row.kind,
+  const holdingOf = (payment: Payment) => holdings.get(payment.holdingId ?? '');
+  return table(paymentRows(numbers), {
+    Date: row => row.payment.payDate,
+    Kind: row => row.payment.kind,
     Name: row => asText(row.name),
-    Market: row => row.holding?.market,
-    Symbol: row => asText(row.holding?.symbol),
-    Amount: row => row.amount,
-    Currency: row => row.currency,
-    'Ex-date': row => row.exDate,
-    Origin: row => row.origin,
-    Recurring: row => (row.recurring ? 'yes' : 'no'),
+    Market: row => holdingOf(row.payment)?.market,
+    Symbol: row => asText(holdingOf(row.payment)?.symbol),
+    Amount: row => row.payment.amount,
+    Currency: row => row.payment.currency,
+    'Ex-date': row => row.payment.exDate,
+    Origin: row => row.payment.origin,
+    Recurring: row => (row.payment.recurring ? 'yes' : 'no'),
     'Base amount': row => row.value,
     'Base currency': () => numbers.currency,
   });

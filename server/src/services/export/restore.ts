@@ -1,3 +1,4 @@
+import { overlaid } from '@pit/core/collections';
 import type { ExportFile } from '@pit/core/export/file';
 import { checkRestoreLimits } from '@pit/core/export/limits';
 import { mergeExport, type RestoreTarget } from '@pit/core/export/merge';
@@ -12,6 +13,7 @@ import { dayIn } from '@pit/core/time/calendar';
 import type { User } from '../../db/models/accounts';
 import { readTables } from '../../db/records';
 import type { Context } from '../context';
+import { readMarket } from '../market/read';
 import { watchHoldings } from '../market/watch';
 import { settleUser } from '../settle';
 import { snapshotsWithBase } from '../snapshots';
@@ -95,13 +97,20 @@ export async function restoreExport(
       const snapshots = await snapshotsWithBase(context, userId, base);
       await storeChanges(context, user, { snapshots });
     }
-    const progress = {
-      milestone: Math.max(user.milestone, file.milestone),
-      settledOn: null,
-    };
-    await context.db.models.User.update(progress, { where: { id: userId } });
+    user.milestone = Math.max(user.milestone, file.milestone);
+    await context.db.models.User.update(
+      { milestone: user.milestone },
+      { where: { id: userId } },
+    );
     // Here and not by the job, which would send reminders for the catching up.
-    await settleUser(context, Object.assign(user, progress));
+    const holdings = overlaid(target.holdings, changes.holdings);
+    await settleUser(context, user, {
+      settings: user.settings,
+      holdings,
+      series: overlaid(target.series, changes.series),
+      payments: overlaid(target.payments, changes.payments),
+      market: await readMarket(context, holdings),
+    });
     return changes;
   });
   watchHoldings(context, stored.holdings);
