@@ -1,12 +1,14 @@
 import { groupBy } from '@pit/core/collections';
+import { LIMITS } from '@pit/core/limits';
 import type { Gap, GapKind } from '@pit/core/numbers/gaps';
-import { formatDate } from './format';
+import type { Destination } from '../config/destination';
+import { formatDate, formatQuantity } from './format';
 import type { Caveat } from './homeWords';
 import { i18n } from './i18n';
 
 const t = i18n.getFixedT(null, 'home');
 
-type Fix = 'price' | 'newPrice' | 'refresh' | 'addIncome' | null;
+type Fix = 'price' | 'newPrice' | 'refresh' | 'addIncome' | 'open' | null;
 
 const TREATMENTS: Record<GapKind, [Caveat['tone'], Fix]> = {
   no_price: ['warning', 'price'],
@@ -19,7 +21,10 @@ const TREATMENTS: Record<GapKind, [Caveat['tone'], Fix]> = {
   bundled_rates: ['info', null],
   dividends_pending: ['info', 'refresh'],
   no_dividend_source: ['info', 'addIncome'],
+  stale_dividends: ['warning', 'refresh'],
   estimated: ['info', null],
+  matured: ['info', 'open'],
+  ledger_full: ['info', null],
 };
 
 function fixOf(fix: Fix, holdingId: string | null): Caveat['fix'] {
@@ -29,13 +34,13 @@ function fixOf(fix: Fix, holdingId: string | null): Caveat['fix'] {
   if (!fix || !holdingId) {
     return undefined;
   }
-  return {
-    label: t(`fixes.${fix}`),
-    to:
-      fix === 'addIncome'
+  const to: Destination =
+    fix === 'open'
+      ? { screen: 'HoldingDetail', params: { id: holdingId } }
+      : fix === 'addIncome'
         ? { screen: 'PaymentForm', params: { holdingId } }
-        : { screen: 'HoldingForm', params: { id: holdingId, focus: 'price' } },
-  };
+        : { screen: 'HoldingForm', params: { id: holdingId, focus: 'price' } };
+  return { label: t(`fixes.${fix}`), to };
 }
 
 /** Words the first of `count` gaps of one kind. The fix is for that first. */
@@ -52,6 +57,7 @@ export function wordGap(
       others: count - 1,
       name: name ?? '',
       currency: currency ?? '',
+      limit: formatQuantity(String(LIMITS.payments)),
       date: date ? formatDate(date) : '',
     }),
     fix: fixOf(fix, holdingId),

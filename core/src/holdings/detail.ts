@@ -1,4 +1,5 @@
 import { paymentRows, totalOfRows, type PaymentRow } from '../income/months';
+import { hasMatured } from '../income/schedules';
 import { upcomingPayments, type UpcomingPayment } from '../income/upcoming';
 import type { Currency } from '../money/currencies';
 import { Dec, roundMoney, roundPercent } from '../money/decimal';
@@ -102,7 +103,7 @@ export function holdingDetail(
     monthlyIncome: roundMoney(yearly.div(12), baseCurrency),
     yearlyIncome: roundMoney(yearly, baseCurrency),
     yieldPercent: yieldPercent && roundPercent(yieldPercent),
-    matured: (holding.maturity ?? numbers.today) < numbers.today,
+    matured: hasMatured(holding, numbers.today),
     split: holding.splits.at(-1) ?? null,
     gaps: row.gap?.kind === 'no_rate' ? [row.gap, ...gaps] : gaps,
     payments,

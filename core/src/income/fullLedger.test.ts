@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { TestAccount } from '../../test/account';
 import { depositOf, paid, rentOf } from '../../test/inputs';
 import { LIMITS } from '../limits';
-import { isLedgerFull } from './bookings';
+import { gapsOf } from '../numbers/gaps';
 import { paymentsByMonth } from './months';
 
 const { payments } = LIMITS;
@@ -26,7 +26,7 @@ function fullAccount() {
 it('counts and lists the Payments that there is no room to store', () => {
   const { account } = fullAccount();
   expect(account.payments).toHaveLength(4);
-  expect(isLedgerFull(account.portfolio.payments)).toBe(true);
+  expect(gapsOf(account.numbers)).toMatchObject([{ kind: 'ledger_full' }]);
   expect(account.summary.monthlyIncome).toBe('830.00');
   expect(paymentsByMonth(account.numbers).map(({ total }) => total)).toEqual(
     Array(4).fill('830.00'),
@@ -56,6 +56,6 @@ it('refuses a write that adds Payments of its own', () => {
 it('books the rest once there is room', () => {
   const { account } = fullAccount();
   account.write({ op: 'deletePayment', id: account.payments[0].id });
-  expect(isLedgerFull(account.portfolio.payments)).toBe(false);
+  expect(gapsOf(account.numbers)).toEqual([]);
   expect(account.runJobs()).toHaveLength(1);
 });

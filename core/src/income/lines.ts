@@ -7,7 +7,7 @@ import type { Instrument } from '../schemas/market';
 import type { Payment, PaymentKind } from '../schemas/payment';
 import { matchDividends } from './dividends';
 import { earningsOf, isBookable } from './earnings';
-import { isRunning, yearlyInterest } from './schedules';
+import { hasMatured, isRunning, yearlyInterest } from './schedules';
 import {
   dividendsByHolding,
   inWindow,
@@ -99,8 +99,8 @@ function dividendLines(
 }
 
 function interestLine(holding: Holding, today: string): IncomeLine[] {
-  const { id, name, currency, manualValue, rate, maturity } = holding;
-  if (!manualValue || !rate || (maturity ?? today) < today) {
+  const { id, name, currency, manualValue, rate } = holding;
+  if (!manualValue || !rate || hasMatured(holding, today)) {
     return [];
   }
   const yearly = yearlyInterest(manualValue, rate);

@@ -23,6 +23,10 @@ const COMPUTED = {
 export const yearlyInterest = (principal: string, rate: string): Dec =>
   new Dec(principal).times(rate).div(100);
 
+/** A deposit earns through the day of its maturity. */
+export const hasMatured = ({ maturity }: Holding, today: string): boolean =>
+  maturity !== null && maturity < today;
+
 /** Interest on each 1st after `after`, up to and including `through`. */
 export function interestOf(
   holding: Holding,

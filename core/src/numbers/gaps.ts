@@ -1,3 +1,5 @@
+import { isLedgerFull } from '../income/bookings';
+import { hasMatured } from '../income/schedules';
 import { PRICE_MAX_AGE_MS } from '../limits';
 import type { Currency } from '../money/currencies';
 import { isTradable, type Holding } from '../schemas/holding';
@@ -16,7 +18,10 @@ export type GapKind =
   | 'bundled_rates'
   | 'dividends_pending'
   | 'no_dividend_source'
-  | 'estimated';
+  | 'stale_dividends'
+  | 'estimated'
+  | 'matured'
+  | 'ledger_full';
 
 export type NumberName = 'netWorth' | 'income' | 'coverage';
 
@@ -28,7 +33,7 @@ export interface Gap {
   holdingId: string | null;
   name: string | null;
   currency: Currency | null;
-  /** The day of the stale, manual or bundled figure. */
+  /** The day of the stale, manual or bundled figure, or of maturity. */
   date: string | null;
 }
 
@@ -36,29 +41,36 @@ export interface Gap {
 const STALE_AFTER_MS = 2 * PRICE_MAX_AGE_MS;
 /** Longer than any exchange's holiday. */
 const STALE_AFTER_DAYS = 12;
+/** Dividends are fetched daily, and a source may rest over a weekend. */
+const DIVIDENDS_STALE_AFTER_MS = 3 * 24 * 60 * 60 * 1000;
+/** How long the end of a deposit's interest is news. */
+const MATURED_FOR_DAYS = 30;
 
+const NET_WORTH: NumberName[] = ['netWorth'];
 const INCOME: NumberName[] = ['income', 'coverage'];
 
+const instantBefore = (now: Date, ms: number) =>
+  new Date(now.getTime() - ms).toISOString();
+
 function stalenessAt({ now, today }: Numbers) {
-  const fetchedBy = now.getTime() - STALE_AFTER_MS;
+  const fetchedBy = instantBefore(now, STALE_AFTER_MS);
   const datedBy = addDays(today, -STALE_AFTER_DAYS);
   return (asOf: string, fetchedAt: string) =>
-    asOf < datedBy || Date.parse(fetchedAt) < fetchedBy;
+    asOf < datedBy || fetchedAt < fetchedBy;
 }
 
 /** Finds the gaps of one holding at a time. */
 export function holdingGapsIn(numbers: Numbers) {
-  const { quotedMarkets } = numbers.portfolio.market;
+  const { portfolio, now, today } = numbers;
   const isStale = stalenessAt(numbers);
+  const dividendsBy = instantBefore(now, DIVIDENDS_STALE_AFTER_MS);
+  const maturedBy = addDays(today, -MATURED_FOR_DAYS);
   const estimated = new Set(
     numbers.income.filter(line => line.estimated).map(line => line.holdingId),
   );
   return ({ holding, instrument, price }: ValuedHolding): Gap[] => {
     const gaps: Gap[] = [];
-    if (!isTradable(holding.type) || !holding.market) {
-      return gaps;
-    }
-    const { id: holdingId, name } = holding;
+    const { id: holdingId, name, maturity } = holding;
     const add = (kind: GapKind, affects: NumberName[], date?: string | null) =>
       gaps.push({
         kind,
@@ -68,18 +80,35 @@ export function holdingGapsIn(numbers: Numbers) {
         currency: null,
         date: date?.slice(0, 10) ?? null,
       });
-    const quoted = quotedMarkets.includes(holding.market);
+    if (
+      hasMatured(holding, today) &&
+      !hasMatured(holding, maturedBy) &&
+      Number(holding.rate) > 0
+    ) {
+      add('matured', INCOME, maturity);
+    }
+    if (!isTradable(holding.type) || !holding.market) {
+      return gaps;
+    }
+    const quoted = portfolio.market.quotedMarkets.includes(holding.market);
     if (!price) {
       const absent = quoted ? 'no_price' : 'no_price_source';
-      add(instrument?.unknown ? 'unknown_symbol' : absent, ['netWorth']);
+      add(instrument?.unknown ? 'unknown_symbol' : absent, NET_WORTH);
     } else if (!price.quote) {
-      add('manual_price', ['netWorth'], holding.manualValueOn);
+      add('manual_price', NET_WORTH, holding.manualValueOn);
     } else if (isStale(price.quote.asOf, price.quote.fetchedAt)) {
-      add('stale_price', ['netWorth'], price.quote.asOf);
+      add('stale_price', NET_WORTH, price.quote.asOf);
     }
-    if (holding.type !== 'crypto' && !instrument?.eventsFetchedAt) {
-      const expected = quoted && !instrument?.unknown;
-      add(expected ? 'dividends_pending' : 'no_dividend_source', INCOME);
+    if (holding.type !== 'crypto') {
+      const fetchedAt = instrument?.eventsFetchedAt;
+      if (instrument?.noDividendSource) {
+        add('no_dividend_source', INCOME);
+      } else if (!fetchedAt) {
+        const expected = quoted && !instrument?.unknown;
+        add(expected ? 'dividends_pending' : 'no_dividend_source', INCOME);
+      } else if (fetchedAt < dividendsBy) {
+        add('stale_dividends', INCOME, fetchedAt);
+      }
     }
     if (estimated.has(holdingId)) {
       add('estimated', INCOME);
@@ -98,7 +127,7 @@ function usesOfRates({ holdings, income, portfolio, currency: base }: Numbers) {
       uses.set(currency, known);
     }
   };
-  holdings.forEach(({ price }) => note(price?.currency, ['netWorth']));
+  holdings.forEach(({ price }) => note(price?.currency, NET_WORTH));
   income.forEach(line => note(line.currency, INCOME));
   const { monthlySpending, spendingCurrency } = portfolio.settings;
   note(Number(monthlySpending) > 0 ? spendingCurrency : null, ['coverage']);
@@ -156,9 +185,23 @@ function rateGaps(numbers: Numbers): Gap[] {
   return bundled ? [...gaps, bundled] : gaps;
 }
 
+const LEDGER_FULL: Gap = {
+  kind: 'ledger_full',
+  affects: ['income'],
+  holdingId: null,
+  name: null,
+  currency: null,
+  date: null,
+};
+
 export function gapsOf(numbers: Numbers, affecting?: NumberName): Gap[] {
-  return [
-    ...rateGaps(numbers),
-    ...numbers.holdings.flatMap(holdingGapsIn(numbers)),
-  ].filter(({ affects }) => !affecting || affects.includes(affecting));
+  const gaps = rateGaps(numbers);
+  const gapsOfHolding = holdingGapsIn(numbers);
+  numbers.holdings.forEach(held => gaps.push(...gapsOfHolding(held)));
+  if (isLedgerFull(numbers.portfolio.payments)) {
+    gaps.push(LEDGER_FULL);
+  }
+  return affecting
+    ? gaps.filter(({ affects }) => affects.includes(affecting))
+    : gaps;
 }

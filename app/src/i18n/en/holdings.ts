@@ -179,6 +179,8 @@ export const holdings = {
       no_rate:
         'There is no exchange rate for {{currency}} yet, so your totals leave it out.',
       stale_price: 'Its last price is from {{date}}.',
+      stale_dividends:
+        'Its dividends were last fetched on {{date}}, so newer ones may be missing.',
     },
     note: {
       estimated:

@@ -39,6 +39,7 @@ export const home = {
     newPrice: 'Update',
     refresh: 'Refresh',
     addIncome: 'Add one',
+    open: 'Open',
   },
   gaps: {
     no_price_one: '{{name}} has no price yet, so it is not counted.',
@@ -78,10 +79,20 @@ export const home = {
       'Dividends of {{name}} count only if you enter them.',
     no_dividend_source_other:
       'Dividends of {{name}} and {{others}} more count only if you enter them.',
+    stale_dividends_one:
+      'The dividends of {{name}} were last fetched on {{date}}, so newer ones may be missing.',
+    stale_dividends_other:
+      'The dividends of {{name}} ({{date}}) and {{others}} more have not been fetched lately, so newer ones may be missing.',
     estimated_one:
       'Dividends that {{name}} paid before you added it are estimated from your opening quantity.',
     estimated_other:
       'Dividends that {{name}} and {{others}} more paid before you added them are estimated from your opening quantities.',
+    matured_one:
+      '{{name}} matured on {{date}}, so its interest no longer counts.',
+    matured_other:
+      '{{name}} and {{others}} more have matured, so their interest no longer counts.',
+    ledger_full:
+      'This account holds {{limit}} payments, the most it can. New ones count, but are not stored until you remove some.',
   },
   alerts: {
     storage:

@@ -11,13 +11,14 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMarket } from '../../store/selectors/portfolio';
 import { selectOffline } from '../../store/selectors/session';
 
-/** The gaps that leave its value out or in doubt. */
+/** The gaps that leave its value or income out or in doubt. */
 const WARNED = [
   'no_price',
   'unknown_symbol',
   'no_price_source',
   'no_rate',
   'stale_price',
+  'stale_dividends',
 ] as const;
 
 export function Notices({ detail }: { detail: HoldingDetail }) {
@@ -40,6 +41,7 @@ export function Notices({ detail }: { detail: HoldingDetail }) {
     no_price: refreshing,
     no_rate: refreshing,
     stale_price: delisted ? pricing : refreshing,
+    stale_dividends: refreshing,
     unknown_symbol: { label: t('detail.checkSymbol'), onPress: edit() },
     no_price_source: undefined,
   };

@@ -12,7 +12,8 @@ const LOOK_AGAIN_MS = [1000, 3000, 10_000, 30_000];
 function awaitsFirstFetch({ holdings, market }: Portfolio): boolean {
   return holdings.some(holding => {
     const known = instrumentOf(holding, market);
-    const fetched = known?.unknown || (known?.quote && known.eventsFetchedAt);
+    const settled = known?.eventsFetchedAt || known?.noDividendSource;
+    const fetched = known?.unknown || (known?.quote && settled);
     return (
       !holding.deletedAt &&
       market.quotedMarkets.some(quoted => quoted === holding.market) &&

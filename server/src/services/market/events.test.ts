@@ -106,6 +106,24 @@ test.each([
   expect(await worthOf(user)).toBe('8040.00');
 });
 
+test('a phone that has synced before learns that dividends no longer come', async () => {
+  const { context } = world.server;
+  const full = context.feeds;
+  const user = await holderAt800();
+  const { cursor } = await user.get('/sync');
+  const quotesOnly = {
+    layout: 'plain',
+    url: world.feed.url,
+    kinds: ['quotes'],
+  };
+  context.feeds = feedsOf(sourcesOf(quotesOnly, 'part', {}));
+  world.pass(61);
+  await user.instrument();
+  context.feeds = full;
+  const { market } = await user.get(`/sync?cursor=${cursor}`);
+  expect(market.instruments).toMatchObject([{ noDividendSource: true }]);
+});
+
 test.each([[['quotes']], [['quotes', 'splits']]])(
   'with sources of only %s, an instrument says that no dividends come',
   async kinds => {
