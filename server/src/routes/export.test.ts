@@ -77,6 +77,18 @@ describe('an export', () => {
     expect((await twin.get('/payments')).payments).toHaveLength(1);
   });
 
+  it('holds each of many Payments once, oldest first', async () => {
+    await passTo('2026-01-12');
+    const user = await server.newUser();
+    await user.addPayment(rent('1', '1970-01-05'));
+    await user.addPayment(rent('2', '1990-01-03'));
+    const { payments } = readExport(JSON.stringify(await user.get('/export')));
+    const dates = payments.map(payment => payment.payDate);
+    expect(dates).toHaveLength(56 * 12 + 1 + 36 * 12 + 1);
+    expect(dates).toEqual([...new Set(dates)].sort());
+    await user.ok('DELETE', '/account', { confirm: 'DELETE' });
+  });
+
   it('is of one moment, whatever is written meanwhile', async () => {
     const user = await server.newUser();
     const addDeposit = () =>

@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import {
   CSV_PARTS,
   csvFileName,
@@ -74,9 +75,16 @@ export const exportEndpoints = [
       reply: exportFileSchema,
     },
     async ({ context, caller, response }) => {
-      const text = await exportJson(context, caller.id);
+      const pieces = await exportJson(context, caller.id);
       const name = exportFileName(todayOf(context, caller), 'server');
-      response.attachment(name).send(text);
+      await pipeline(pieces, response.attachment(name)).catch(
+        (error: NodeJS.ErrnoException) => {
+          // A download that the user cancelled is no failure.
+          if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+            throw error;
+          }
+        },
+      );
     },
   ),
   ...CSV_PARTS.map(part =>

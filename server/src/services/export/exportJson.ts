@@ -1,6 +1,7 @@
-import { writeExport, type ExportContent } from '@pit/core/export/write';
+import { exportPieces, type ExportContent } from '@pit/core/export/write';
 import { instrumentOf } from '@pit/core/holdings/instrument';
 import { withSplits } from '@pit/core/holdings/splits';
+import { compareDates } from '@pit/core/time/calendar';
 import type { User } from '../../db/models/accounts';
 import { readRecords } from '../../db/records';
 import type { Context } from '../context';
@@ -54,11 +55,11 @@ async function readContent(
       withSplits(holding, instrumentOf(holding, market)),
     ),
     series: await readRecords(db, 'series', userId, 'ORDER BY id'),
-    payments: await readRecords(
-      db,
-      'payments',
-      userId,
-      'ORDER BY pay_date, id',
+    // Sorted here, since the database would spill a large account's to disk.
+    payments: (await readRecords(db, 'payments', userId)).sort(
+      (one, other) =>
+        compareDates(one.payDate, other.payDate) ||
+        (one.id < other.id ? -1 : 1),
     ),
     snapshots: await readRecords(db, 'snapshots', userId, 'ORDER BY date'),
     ...(await readSavedTexts(context, userId)),
@@ -72,9 +73,9 @@ async function readContent(
 export async function exportJson(
   context: Context,
   userId: string,
-): Promise<string> {
+): Promise<Iterable<string>> {
   await settle(context, userId);
-  return writeExport(
+  return exportPieces(
     await context.db.consistently(() => readContent(context, userId)),
   );
 }
