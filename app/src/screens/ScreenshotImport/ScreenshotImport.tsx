@@ -95,7 +95,8 @@ function Reader() {
           />
         </>
       }>
-      <View style={styles.content}>
+      {/* It holds no control, so a keyboard needs this stop to scroll it. */}
+      <View tabIndex={0} style={styles.content}>
         <CaptureStatus
           kind="screenshot"
           state={state}
