@@ -4,6 +4,7 @@ import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { dumpTables, fillEveryTable } from '../../../test/everyTable';
+import { cash } from '../../../test/holdings';
 import { openSampleAccount, recordsOf } from '../../../test/sampleAccount';
 import { createTestDatabase } from '../../../test/testDatabase';
 import { startTestServer } from '../../../test/testServer';
@@ -30,6 +31,7 @@ beforeAll(async () => {
     'INSERT INTO mutations SELECT $1, gen_random_uuid(), n FROM generate_series(1, 2500) n',
     [one.userId],
   );
+  await other.addHolding({ ...cash('1'), name: 'Pasted\u2028from\u2029a PDF' });
   await writeBackup(source.context.db, file, new Date(NOW));
 });
 afterAll(async () => {
@@ -68,6 +70,12 @@ describe('a backup', () => {
       'SELECT secret FROM server_identity',
     );
     expect(gunzipSync(fs.readFileSync(file)).toString()).not.toContain(secret);
+  });
+
+  it('keeps a row on its line, whatever a name holds', () => {
+    expect(gunzipSync(fs.readFileSync(file)).toString()).toContain(
+      String.raw`"Pasted\u2028from\u2029a PDF"`,
+    );
   });
 
   it('restores every row exactly, under a new identity', async () => {

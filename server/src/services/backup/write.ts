@@ -14,6 +14,10 @@ import {
 
 const ROWS_PER_LINE = 1000;
 
+/** Newer releases of Node end a line at these too, when they read. */
+const withoutLineSeparators = (json: string) =>
+  json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
+
 /** The rows stay the database's own JSON text, so no decimal is rounded. */
 async function* batchesOf(db: Database, table: string) {
   await db.query(
@@ -23,7 +27,7 @@ async function* batchesOf(db: Database, table: string) {
   const next = () =>
     db.query<{ json: string }>(`FETCH ${ROWS_PER_LINE} FROM backup`);
   for (let rows = await next(); rows.length > 0; rows = await next()) {
-    yield rows.map(row => row.json);
+    yield rows.map(row => withoutLineSeparators(row.json));
   }
   await db.query('CLOSE backup');
 }
