@@ -1,6 +1,8 @@
 import { recheckPurchases } from '../services/billing/recheck';
 import type { Job } from './job';
 
-export const purchaseJobs: Job[] = [
-  { name: 'purchases', everyMinutes: 60, run: recheckPurchases },
-];
+export const purchasesJob: Job = {
+  name: 'purchases',
+  everyMinutes: 60,
+  run: recheckPurchases,
+};

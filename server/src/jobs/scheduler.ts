@@ -5,16 +5,11 @@ import { describeError } from '../services/log';
 import { housekeepingJob } from './housekeeping';
 import type { Job } from './job';
 import { marketJobs } from './market';
-import { purchaseJobs } from './purchases';
+import { purchasesJob } from './purchases';
 import { settleJob } from './settle';
 
 /** In running order: prices come before the snapshots that use them. */
-const JOBS: Job[] = [
-  ...marketJobs,
-  settleJob,
-  ...purchaseJobs,
-  housekeepingJob,
-];
+const JOBS: Job[] = [...marketJobs, settleJob, purchasesJob, housekeepingJob];
 
 const LEASE_MS = 45_000;
 

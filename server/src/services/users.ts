@@ -57,7 +57,30 @@ export function withUser<Result>(
   });
 }
 
-export type UserChanges = {
+/** As `withUser`, but it does nothing for a user who has just been deleted. */
+export const withUserIfAny = <Result>(
+  context: Context,
+  userId: string,
+  work: (user: User) => Promise<Result>,
+) =>
+  withUser(context, userId, work).catch((error: unknown) => {
+    if (!(error instanceof Refusal && error.code === 'account_deleted')) {
+      throw error;
+    }
+  });
+
+/**
+ * Holds several users' rows until the transaction ends. Taking them in one
+ * order rules out a deadlock.
+ */
+export async function lockUsers({ db }: Context, ids: string[]): Promise<void> {
+  await db.query(
+    'SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR UPDATE',
+    [ids],
+  );
+}
+
+type UserChanges = {
   [Table in RecordTable]?: readonly RecordOf<Table>[];
 } & {
   /** Fields that the phone keeps a copy of. */

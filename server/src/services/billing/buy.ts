@@ -5,8 +5,8 @@ import { DateTime } from 'luxon';
 import type { User } from '../../db/models/accounts';
 import type { Context } from '../context';
 import { countTry } from '../rateLimits';
-import { withUser } from '../users';
-import { isHonoured, readEntitlement, regrant, withUserIfAny } from './grants';
+import { lockUsers, withUser, withUserIfAny } from '../users';
+import { isHonoured, readEntitlement, regrant } from './grants';
 import type { Purchase } from './purchase';
 import { askStore } from './stores';
 
@@ -34,11 +34,7 @@ function assign(context: Context, to: User, purchase: Purchase, move = false) {
         'This purchase serves another account. Restore it to move it here.',
       );
     }
-    // In one order, or two users who swap purchases could deadlock.
-    await db.query(
-      'SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR UPDATE',
-      [holder ? [to.id, holder.id] : [to.id]],
-    );
+    await lockUsers(context, holder ? [to.id, holder.id] : [to.id]);
     await withUser(context, to.id, async user => {
       await db.query(
         `INSERT INTO purchases (user_id, store, reference, product, expires_at,

@@ -1,8 +1,7 @@
-import { Refusal } from '@pit/core/refusal';
 import type { EntitlementReply } from '@pit/core/schemas/billing';
 import type { User } from '../../db/models/accounts';
 import type { Context } from '../context';
-import { storeChanges, withUser } from '../users';
+import { storeChanges, withUserIfAny } from '../users';
 import type { Purchase } from './purchase';
 
 /** How long Pro waits past the paid period for word of an expected renewal. */
@@ -64,18 +63,6 @@ export async function regrant(context: Context, user: User): Promise<void> {
     await storeChanges(context, user, { profile: { proSource, proExpiresAt } });
   }
 }
-
-/** Runs `work` as `withUser` does, unless the account has just been deleted. */
-export const withUserIfAny = (
-  context: Context,
-  userId: string,
-  work: (user: User) => Promise<void>,
-) =>
-  withUser(context, userId, work).catch((error: unknown) => {
-    if (!(error instanceof Refusal && error.code === 'account_deleted')) {
-      throw error;
-    }
-  });
 
 /** Applies a change of `BILLING` or `STORE_TESTERS`. */
 export async function recountFreePurchases(context: Context): Promise<void> {

@@ -1,11 +1,7 @@
 import { Refusal } from '@pit/core/refusal';
 import type { Context } from '../context';
-import {
-  PURCHASE_COLUMNS,
-  regrant,
-  RENEWAL_LEEWAY_MS,
-  withUserIfAny,
-} from './grants';
+import { withUserIfAny } from '../users';
+import { PURCHASE_COLUMNS, regrant, RENEWAL_LEEWAY_MS } from './grants';
 import type { Purchase } from './purchase';
 import { askStore, storesSetUp, type StoreName } from './stores';
 

@@ -4,7 +4,7 @@ import { INVITE_CODE_LENGTH, type Invite } from '@pit/core/schemas/family';
 import type { Context } from '../context';
 import { keyedHash } from '../keyedHash';
 import { countTry } from '../rateLimits';
-import { accountDeleted, withUser } from '../users';
+import { lockUsers, withUser } from '../users';
 
 /** Without the characters that are mistaken for each other. */
 const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
@@ -44,23 +44,16 @@ async function requireUnlinked(context: Context, userId: string) {
   }
 }
 
-/** Like `withUser` for two. Locking in the order of ids rules out a deadlock. */
-function withPair(
-  { db }: Context,
+/** Like `withUser`, with the other's row held too. */
+const withPair = <Result>(
+  context: Context,
   pair: [userId: string, otherId: string],
-  work: () => Promise<void>,
-) {
-  return db.transaction(async () => {
-    const locked = await db.query<{ id: string }>(
-      'SELECT id FROM users WHERE id = ANY($1) ORDER BY id FOR UPDATE',
-      [pair],
-    );
-    if (!locked.some(({ id }) => id === pair[0])) {
-      throw accountDeleted();
-    }
-    await work();
+  work: () => Promise<Result>,
+) =>
+  context.db.transaction(async () => {
+    await lockUsers(context, pair);
+    return withUser(context, pair[0], work);
   });
-}
 
 /** A new code takes the place of the user's earlier one. */
 export const invite = (context: Context, userId: string): Promise<Invite> =>

@@ -5,40 +5,39 @@ import { Refusal } from '@pit/core/refusal';
 import type { Totals } from '@pit/core/schemas/summary';
 import type { User } from '../../db/models/accounts';
 import type { Context } from '../context';
-import { readMarket } from '../market/read';
+import { readRates } from '../market/rates';
 import { loadNumbersInput } from '../portfolio';
-import { withUser } from '../users';
+import { withUser, withUserIfAny } from '../users';
 import { partnerOf } from './links';
 
 const noPartner = () =>
   new Refusal('not_found', 'You are not linked with a partner.');
 
 /** `fallback` serves a member who has not chosen a base currency yet. */
-const storeTotals = (context: Context, memberId: string, fallback: Currency) =>
-  withUser(context, memberId, async member => {
-    const baseCurrency = member.settings.baseCurrency ?? fallback;
-    const settings = { ...member.settings, baseCurrency };
-    const portfolio = await loadNumbersInput(context, { ...member, settings });
-    const numbers = computeNumbers(portfolio, context.clock());
-    await context.db.query('DELETE FROM member_totals WHERE user_id = $1', [
-      memberId,
-    ]);
-    await context.db.query(
-      `INSERT INTO member_totals (user_id, currency, net_worth_base,
+async function storeTotals(context: Context, member: User, fallback: Currency) {
+  const baseCurrency = member.settings.baseCurrency ?? fallback;
+  const settings = { ...member.settings, baseCurrency };
+  const portfolio = await loadNumbersInput(context, { ...member, settings });
+  const numbers = computeNumbers(portfolio, context.clock());
+  await context.db.query('DELETE FROM member_totals WHERE user_id = $1', [
+    member.id,
+  ]);
+  await context.db.query(
+    `INSERT INTO member_totals (user_id, currency, net_worth_base,
          monthly_income_base, spending, complete, updated_at)
        SELECT user_id, $2, $3, $4, $5, $6, $7
        FROM family_links WHERE user_id = $1`,
-      [
-        memberId,
-        baseCurrency,
-        numbers.netWorth.toFixed(),
-        numbers.monthlyIncome.toFixed(),
-        numbers.spending?.toFixed() ?? null,
-        numbers.complete,
-        context.clock(),
-      ],
-    );
-  });
+    [
+      member.id,
+      baseCurrency,
+      numbers.netWorth.toFixed(),
+      numbers.monthlyIncome.toFixed(),
+      numbers.spending?.toFixed() ?? null,
+      numbers.complete,
+      context.clock(),
+    ],
+  );
+}
 
 /** Both members' totals as of now, summed in the viewer's currency. */
 export async function familyTotals(
@@ -58,13 +57,10 @@ export async function familyTotals(
     };
     return { currency, ...unknown, complete: false };
   }
-  await storeTotals(context, viewer.id, currency);
-  await storeTotals(context, partnerId, currency).catch((error: unknown) => {
-    // The partner's deletion must not read as the viewer's own.
-    throw error instanceof Refusal && error.code === 'account_deleted'
-      ? noPartner()
-      : error;
-  });
+  const store = (member: User) => storeTotals(context, member, currency);
+  await withUser(context, viewer.id, store);
+  // The partner's deletion must not read as the viewer's own.
+  await withUserIfAny(context, partnerId, store);
   const members = await context.db.query<MemberTotals>(
     `SELECT currency, net_worth_base::text AS "netWorthBase",
        monthly_income_base::text AS "monthlyIncomeBase", spending::text, complete
@@ -76,6 +72,5 @@ export async function familyTotals(
   if (members.length < 2) {
     throw noPartner();
   }
-  const { rates } = await readMarket(context, []);
-  return combineTotals(members, rates, currency);
+  return combineTotals(members, await readRates(context), currency);
 }
