@@ -16,6 +16,9 @@ const EUROS = {
   JPY: '0.0061',
 };
 
+/** Beyond the ids that a `TestAccount` gives to its own Payments. */
+const RENT_ID = idNumber(1_000_000);
+
 /** Whole numbers below a bound, the same ones for the same seed. */
 function randomFrom(seed: number) {
   let state = (Math.abs(seed) % 2147483646) + 1;
@@ -83,7 +86,7 @@ export function largePortfolio(options: LargePortfolioOptions): Portfolio {
   if (withOthers) {
     const holdingId = idNumber(inputs.length - 1);
     const input = rentOf(cents(150_000), heldSince, { holdingId });
-    draft.apply({ op: 'putPayment', id: idNumber(inputs.length), input }, now);
+    draft.apply({ op: 'putPayment', id: RENT_ID, input }, now);
   }
   return { ...draft.ledger(), market };
 }

@@ -30,8 +30,8 @@ export function markOf({
 
 /** What prices did to an earlier mark's quantity. Null without two prices. */
 export function moveSince(
-  before: Mark | undefined,
   mark: Mark,
+  before: Mark | undefined,
   held: ValuedHolding,
 ) {
   if (

@@ -1,3 +1,4 @@
+import { afresh, type Recall } from '../memory';
 import { apportionMoney } from '../money/apportion';
 import { Dec, roundMoney, sum, ZERO } from '../money/decimal';
 import { worthOf } from '../money/purse';
@@ -23,8 +24,23 @@ export interface Moves {
   gain: string;
 }
 
+type Totals = Pick<Day, 'prices' | 'rates' | 'growth'>;
+
+const together = (days: readonly Totals[]): Totals => ({
+  prices: sum(days.map(day => day.prices)),
+  rates: sum(days.map(day => day.rates)),
+  growth: days.reduce((total, day) => total.times(day.growth), new Dec(1)),
+});
+
+/** What prices and rates did over a span. Only its last day can still change. */
+export const totalsOver = (span: readonly Day[], recall: Recall): Totals =>
+  together([recall(together, span.slice(1, -1)), ...span.slice(1).slice(-1)]);
+
 /** Null unless the span has two days. */
-export function movesOver(span: readonly Day[]): Moves | null {
+export function movesOver(
+  span: readonly Day[],
+  totals = totalsOver(span, afresh),
+): Moves | null {
   const [first, ...rest] = span;
   const last = rest.at(-1);
   if (!first || !last) {
@@ -33,8 +49,7 @@ export function movesOver(span: readonly Day[]): Moves | null {
   const round = (amount: Dec) => roundMoney(amount, last.base);
   const start = round(first.netWorth);
   const end = round(last.netWorth);
-  const exactPrices = sum(rest.map(day => day.prices));
-  const exactRates = sum(rest.map(day => day.rates));
+  const { prices: exactPrices, rates: exactRates } = totals;
   const exactEdits = last.netWorth
     .minus(first.netWorth)
     .minus(exactPrices.plus(exactRates));

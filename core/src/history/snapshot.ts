@@ -2,13 +2,11 @@ import isEqual from 'fast-deep-equal';
 import { entriesOf } from '../collections';
 import type { Currency } from '../money/currencies';
 import { Dec } from '../money/decimal';
-import { addTo, type Purse } from '../money/purse';
+import { addTo, currenciesIn, type Purse, type Purses } from '../money/purse';
 import { unitsIn } from '../money/rates';
 import { baseOf, computeNumbers, type Numbers } from '../numbers/numbers';
 import type { Portfolio } from '../portfolio';
-import type { HoldingType } from '../schemas/holding';
 import type { RateTable } from '../schemas/market';
-import type { PaymentKind } from '../schemas/payment';
 import type { Snapshot } from '../schemas/snapshot';
 import { laterOf } from '../time/calendar';
 import { markOf, moveSince, type Mark } from './marks';
@@ -19,19 +17,19 @@ type Figures = Snapshot['rates'];
 const RATE_DIGITS = 30;
 const AMOUNT_PLACES = 18;
 
-const figuresOf = (purse: Purse): Figures =>
+const figuresOf = (purse: Purse, divisor = 1): Figures =>
   Object.fromEntries(
     entriesOf(purse).map(([currency, amount]) => [
       currency,
-      amount.toDecimalPlaces(AMOUNT_PLACES).toFixed(),
+      amount.div(divisor).toDecimalPlaces(AMOUNT_PLACES).toFixed(),
     ]),
   );
 
-const nestedFigures = (purses: Partial<Record<string, Purse>>) =>
+const nestedFigures = (purses: Purses<string>, divisor = 1) =>
   Object.fromEntries(
     entriesOf<string, Purse>(purses).map(([key, purse]) => [
       key,
-      figuresOf(purse),
+      figuresOf(purse, divisor),
     ]),
   );
 
@@ -74,6 +72,9 @@ export function withRateFor<Taken extends Pick<Snapshot, 'rates'>>(
   return snapshot;
 }
 
+const byHolding = (marks: readonly Mark[]) =>
+  new Map(marks.map(mark => [mark.holdingId, mark]));
+
 /** Today's snapshot as it would be taken now, following `latest`. */
 export function snapshotOf(
   numbers: Numbers,
@@ -82,40 +83,29 @@ export function snapshotOf(
   // A move to a zone further west must not write behind the latest snapshot.
   const date = laterOf(numbers.today, latest?.date ?? '');
   const base = baseOf(numbers);
-  const values: Partial<Record<HoldingType, Purse>> = {};
-  const income: Partial<Record<PaymentKind, Purse>> = {};
+  const { worthByType, earnedByKind, recall } = numbers;
   const moves: Purse = {};
   const marks: Mark[] = [];
-  const before = new Map(latest?.marks?.map(mark => [mark.holdingId, mark]));
-  const used = new Set(entriesOf(latest?.rates ?? {}).map(([code]) => code));
+  const before = recall(byHolding, latest?.marks ?? []);
+  const used = new Set([
+    ...entriesOf(latest?.rates ?? {}).map(([code]) => code),
+    ...currenciesIn(worthByType),
+    ...currenciesIn(earnedByKind),
+  ]);
   if (latest?.date === date) {
     entriesOf(latest.priceMoves).forEach(([code, move]) =>
       addTo(moves, code, move),
     );
   }
   for (const held of numbers.holdings) {
-    const { holding, price, local } = held;
-    if (price && local) {
-      addTo((values[holding.type] ??= {}), price.currency, local);
-      used.add(price.currency);
-    }
-    const mark = markOf(held);
+    const mark = recall(markOf, held);
     if (mark) {
       marks.push(mark);
-      const move = moveSince(before.get(holding.id), mark, held);
+      const move = recall(moveSince, mark, before.get(mark.holdingId), held);
       if (move && !move.isZero()) {
         addTo(moves, mark.currency, move);
       }
     }
-  }
-  for (const { kind, currency, yearly } of numbers.income) {
-    addTo((income[kind] ??= {}), currency, yearly);
-    used.add(currency);
-  }
-  for (const [, purse] of entriesOf(income)) {
-    entriesOf(purse).forEach(
-      ([code, yearly]) => (purse[code] = yearly.div(12)),
-    );
   }
   const rates: Figures = {};
   for (const currency of used) {
@@ -128,12 +118,10 @@ export function snapshotOf(
     date,
     complete: numbers.complete,
     rates: { ...rates, [base]: '1' },
-    values: nestedFigures(values),
-    monthlyIncome: nestedFigures(income),
+    values: nestedFigures(worthByType),
+    monthlyIncome: nestedFigures(earnedByKind, 12),
     priceMoves: figuresOf(moves),
-    marks: marks.sort((left, right) =>
-      left.holdingId < right.holdingId ? -1 : 1,
-    ),
+    marks,
   };
 }
 
@@ -152,6 +140,9 @@ export function takeSnapshot(
     return null;
   }
   const snapshot = snapshotOf(numbers, latest);
+  snapshot.marks?.sort((left, right) =>
+    left.holdingId < right.holdingId ? -1 : 1,
+  );
   const unchanged = (Object.keys(snapshot) as (keyof Snapshot)[]).every(key =>
     isEqual(snapshot[key], latest?.[key]),
   );

@@ -1,7 +1,7 @@
 import { entriesOf } from '../collections';
 import type { Currency } from '../money/currencies';
 import { Dec, ZERO } from '../money/decimal';
-import { addTo, worthOf, type Purse } from '../money/purse';
+import { pooled, worthOf, type Purse } from '../money/purse';
 import { converterFrom, type Converter } from '../money/rates';
 import { baseOf, type Numbers } from '../numbers/numbers';
 import type { RateTable } from '../schemas/market';
@@ -54,10 +54,7 @@ function dayOf(
 ): Day {
   const units = withRateFor(snapshot, base, table).rates;
   const convert = converterFrom(currency => units[currency], base);
-  const held: Purse = {};
-  for (const [, amounts] of entriesOf(snapshot.values)) {
-    entriesOf(amounts).forEach(([code, amount]) => addTo(held, code, amount));
-  }
+  const held = pooled(snapshot.values);
   const netWorth = worthOf(held, convert).total;
   const { prices, rates } = before
     ? movesFrom(before, snapshot, convert)

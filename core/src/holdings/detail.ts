@@ -1,8 +1,8 @@
-import { paymentRows, totalOfRows, type PaymentRow } from '../income/months';
+import { paymentRows, type PaymentRow } from '../income/months';
 import { hasMatured } from '../income/schedules';
 import { upcomingPayments, type UpcomingPayment } from '../income/upcoming';
 import type { Currency } from '../money/currencies';
-import { Dec, roundMoney, roundPercent } from '../money/decimal';
+import { Dec, roundMoney, roundPercent, sum } from '../money/decimal';
 import { addTo, worthOf, type Purse } from '../money/purse';
 import { converterTo } from '../money/rates';
 import { holdingGapsIn, type Gap } from '../numbers/gaps';
@@ -107,7 +107,10 @@ export function holdingDetail(
     split: holding.splits.at(-1) ?? null,
     gaps: row.gap?.kind === 'no_rate' ? [row.gap, ...gaps] : gaps,
     payments,
-    received: totalOfRows(numbers, payments),
+    received: roundMoney(
+      sum(payments.map(paid => paid.value ?? 0)),
+      baseCurrency,
+    ),
     upcoming: upcomingPayments(numbers, { limit: 3, holdingId: id }),
   };
 }

@@ -1,10 +1,9 @@
 import { groupBy } from '../collections';
 import type { Currency } from '../money/currencies';
-import { roundMoney, ZERO } from '../money/decimal';
+import { roundMoney, sharesOf } from '../money/decimal';
 import { holdingGapsIn, missingRate, type Gap } from '../numbers/gaps';
 import { baseOf, type Numbers, type ValuedHolding } from '../numbers/numbers';
 import { allocationOf } from '../numbers/slices';
-import { valueAndShare } from '../numbers/summary';
 import {
   HOLDING_TYPES,
   type Holding,
@@ -26,10 +25,10 @@ export interface HoldingRow {
 
 export interface HoldingGroup {
   type: HoldingType;
-  /** Null when no holding of the group has a value. */
+  /** The sum of its rows as shown. Null when no holding of the group has a value. */
   total: string | null;
   sharePercent: string | null;
-  /** Those without a value first, since they need a fix; then largest first. */
+  /** Largest first. */
   rows: HoldingRow[];
 }
 
@@ -41,36 +40,56 @@ export interface HoldingsList {
   groups: HoldingGroup[];
 }
 
-/** Makes the row of one holding at a time. */
-export function rowsIn(numbers: Numbers) {
-  const rounded = valueAndShare(numbers);
-  const gapsOf = holdingGapsIn(numbers);
-  return (held: ValuedHolding): HoldingRow => {
-    const { holding, price, local, value } = held;
-    const currency = price?.currency ?? holding.currency;
-    const gap =
+function rowOf(
+  { holding, price, local, value }: ValuedHolding,
+  base: Currency,
+  sharePercent: string | null,
+  gap: Gap | undefined,
+): HoldingRow {
+  const currency = price?.currency ?? holding.currency;
+  return {
+    holding,
+    currency,
+    local: local && roundMoney(local, currency),
+    value: value && roundMoney(value, base),
+    sharePercent,
+    gap:
       price && !value
         ? missingRate(currency, ['netWorth'], holding)
-        : gapsOf(held).find(({ affects }) => affects.includes('netWorth'));
-    return {
-      holding,
-      currency,
-      local: local && roundMoney(local, currency),
-      ...rounded(value),
-      gap: gap ?? null,
-    };
+        : (gap ?? null),
   };
 }
 
-const inListOrder = (left: ValuedHolding, right: ValuedHolding) =>
-  Number(!right.value) - Number(!left.value) ||
-  (right.value ?? ZERO).comparedTo(left.value ?? ZERO) ||
-  (left.holding.id < right.holding.id ? -1 : 1);
+/** Makes the row of one holding at a time. */
+export function rowsIn(numbers: Numbers) {
+  const base = baseOf(numbers);
+  const shareOf = sharesOf(numbers.netWorth);
+  const gapsOf = holdingGapsIn(numbers);
+  return (held: ValuedHolding): HoldingRow =>
+    numbers.recall(
+      rowOf,
+      held,
+      base,
+      held.value && shareOf(held.value),
+      gapsOf(held).find(({ affects }) => affects.includes('netWorth')),
+    );
+}
+
+/** Those without a value come first, since they need a fix. */
+const inListOrder = (rows: HoldingRow[]) =>
+  rows
+    .map(row => ({ row, size: Number(row.value ?? Infinity) }))
+    .sort(
+      (left, right) =>
+        right.size - left.size ||
+        (left.row.holding.id < right.row.holding.id ? -1 : 1),
+    )
+    .map(({ row }) => row);
 
 export function holdingsList(numbers: Numbers): HoldingsList {
   const currency = baseOf(numbers);
   const allocation = allocationOf(numbers);
-  const rows = [...numbers.holdings].sort(inListOrder).map(rowsIn(numbers));
+  const rows = inListOrder(numbers.holdings.map(rowsIn(numbers)));
   const ofType = groupBy(rows, ({ holding }) => holding.type);
   return {
     currency,

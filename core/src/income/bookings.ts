@@ -1,24 +1,34 @@
 import { byId, groupBy } from '../collections';
 import { instrumentOf } from '../holdings/instrument';
 import { LIMITS } from '../limits';
+import { afresh, type Recall } from '../memory';
 import type { Portfolio } from '../portfolio';
 import { isLive } from '../records';
 import type { Payment } from '../schemas/payment';
 import { dayIn } from '../time/calendar';
 import { holdingBookings, seriesBookings } from './reconcile';
 
+const ownersOf = (payments: readonly Payment[]) => ({
+  ofHolding: groupBy(payments, payment => payment.holdingId),
+  ofSeries: groupBy(payments, payment => payment.seriesId),
+});
+
 /**
  * What brings the ledger up to date: new, recomputed and withdrawn Payments. It
  * needs all of the user's Payments, deleted ones included.
  */
-export function pendingBookings(portfolio: Portfolio, now: Date): Payment[] {
+export function pendingBookings(
+  portfolio: Portfolio,
+  now: Date,
+  recall: Recall = afresh,
+): Payment[] {
   const { holdings, series, payments, market, settings } = portfolio;
   const time = { today: dayIn(now, settings.timeZone), at: now.toISOString() };
-  const ofHolding = groupBy(payments, payment => payment.holdingId);
-  const ofSeries = groupBy(payments, payment => payment.seriesId);
+  const { ofHolding, ofSeries } = recall(ownersOf, payments);
   return [
     ...holdings.flatMap(holding =>
-      holdingBookings(
+      recall(
+        holdingBookings,
         holding,
         instrumentOf(holding, market),
         ofHolding.get(holding.id) ?? [],
@@ -26,7 +36,7 @@ export function pendingBookings(portfolio: Portfolio, now: Date): Payment[] {
       ),
     ),
     ...series.flatMap(entry =>
-      seriesBookings(entry, ofSeries.get(entry.id) ?? [], time),
+      recall(seriesBookings, entry, ofSeries.get(entry.id) ?? [], time),
     ),
   ];
 }

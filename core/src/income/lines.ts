@@ -1,9 +1,10 @@
 import { knownSplits } from '../holdings/units';
+import type { Recall } from '../memory';
 import { placesOf, type Currency } from '../money/currencies';
 import { Dec } from '../money/decimal';
 import type { Portfolio } from '../portfolio';
 import type { Holding } from '../schemas/holding';
-import type { Instrument } from '../schemas/market';
+import type { DividendEvent, Instrument, Split } from '../schemas/market';
 import type { Payment, PaymentKind } from '../schemas/payment';
 import { matchDividends } from './dividends';
 import { earningsOf, isBookable } from './earnings';
@@ -66,16 +67,17 @@ const paidIn = (payments: Payment[], { today, yearAgo }: DividendWindow) =>
   );
 
 function dividendLines(
-  { holding, instrument }: Held,
+  holding: Holding,
+  events: readonly DividendEvent[],
+  splits: readonly Split[],
   payments: readonly Payment[],
   window: DividendWindow,
 ): IncomeLine[] {
   const lines: IncomeLine[] = [];
   const addPaid = ({ currency, amount }: Payment) =>
     addDividend(lines, holding, currency, new Dec(amount));
-  const events = instrument?.dividends ?? [];
   const { feed, loose } = matchDividends(holding, events, payments);
-  const earnedBy = earningsOf(holding, knownSplits(holding, instrument));
+  const earnedBy = earningsOf(holding, splits);
   for (const { event, standIns } of inWindow(feed, window)) {
     if (standIns) {
       standIns.forEach(addPaid);
@@ -115,20 +117,25 @@ export function incomeLines(
   { payments, series }: Portfolio,
   held: readonly Held[],
   today: string,
+  recall: Recall,
 ): IncomeLine[] {
-  const window = windowOn(today);
-  const dividends = dividendsByHolding(payments, window);
+  const window = recall(windowOn, today);
+  const dividends = recall(dividendsByHolding, payments, window);
   const lines: IncomeLine[] = [];
   for (const { currency, amount } of paidIn(dividends.get('') ?? [], window)) {
     addDividend(lines, null, currency, new Dec(amount));
   }
-  for (const entry of held) {
-    const paid = dividends.get(entry.holding.id);
-    if (paid || entry.instrument?.dividends.length) {
-      lines.push(...dividendLines(entry, paid ?? [], window));
+  for (const { holding, instrument } of held) {
+    const paid = dividends.get(holding.id) ?? [];
+    const events = instrument?.dividends ?? [];
+    if (paid.length + events.length > 0) {
+      const splits = knownSplits(holding, instrument);
+      lines.push(
+        ...recall(dividendLines, holding, events, splits, paid, window),
+      );
     }
-    if (entry.holding.type === 'deposit') {
-      lines.push(...interestLine(entry.holding, today));
+    if (holding.type === 'deposit') {
+      lines.push(...recall(interestLine, holding, today));
     }
   }
   for (const entry of series) {

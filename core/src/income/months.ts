@@ -1,103 +1,80 @@
-import { byId, groupBy } from '../collections';
-import { roundMoney, sum } from '../money/decimal';
+import type { Currency } from '../money/currencies';
+import { roundMoney, sum, ZERO, type Dec } from '../money/decimal';
+import type { Converter } from '../money/rates';
 import { baseOf, type Numbers } from '../numbers/numbers';
 import {
   PAYMENT_KINDS,
   type Payment,
   type PaymentKind,
 } from '../schemas/payment';
-import {
-  addMonths,
-  compareDates,
-  firstOfMonth,
-  monthOf,
-} from '../time/calendar';
-import { pendingBookings } from './bookings';
-import { nameOf, shownValue } from './shown';
+import { addMonths, firstOfMonth, monthOf } from '../time/calendar';
+import { rowsByMonth, type PaymentRow } from './rows';
+import { shownValue } from './shown';
 
-export interface PaymentRow {
-  payment: Payment;
-  name: string | null;
-  /** In the base currency at today's rate; null without one. */
-  value: string | null;
-  /** False until the server has booked it. Only then can it be edited. */
-  stored: boolean;
-}
+export type { PaymentRow };
 
+/** Its sums are worked out when they are read. */
 export interface PaymentMonth {
   /** `YYYY-MM`. */
   month: string;
   /** The sum of the rows as shown. */
   total: string;
+  parts: { kind: PaymentKind; amount: string }[];
   /** False when a row has no rate. */
   complete: boolean;
   rows: PaymentRow[];
 }
 
-/** Payments up to today, newest first, whether or not the daily job has run. */
-export function paymentRows(
-  numbers: Numbers,
-  holdingId?: string,
-): PaymentRow[] {
-  const { portfolio, today, now } = numbers;
-  const own = (record: { holdingId: string | null }) =>
-    record.holdingId === holdingId;
-  const ledger = holdingId
-    ? {
-        ...portfolio,
-        holdings: portfolio.holdings.filter(({ id }) => id === holdingId),
-        payments: portfolio.payments.filter(own),
-        series: portfolio.series.filter(own),
-      }
-    : portfolio;
-  const holdings = byId(ledger.holdings);
-  const payments = byId(ledger.payments);
-  const unbooked = new Set<string>();
-  for (const due of pendingBookings(ledger, now)) {
-    const stored = payments.get(due.id);
-    if (!stored || stored.deletedAt) {
-      unbooked.add(due.id);
-    }
-    payments.set(due.id, { ...due, revision: stored?.revision ?? 0 });
-  }
-  return [...payments.values()]
-    .filter(({ deletedAt, payDate }) => !deletedAt && payDate <= today)
-    .sort(
-      (left, right) =>
-        compareDates(right.payDate, left.payDate) ||
-        (left.id < right.id ? -1 : 1),
-    )
-    .map(payment => ({
-      payment,
-      name: nameOf(payment, holdings),
-      value: shownValue(numbers, payment.amount, payment.currency),
-      stored: !unbooked.has(payment.id),
-    }));
-}
+/** Payments up to today, newest first. */
+export const paymentRows = (numbers: Numbers, holdingId?: string) =>
+  rowsByMonth(numbers, holdingId).flatMap(({ rows }) => rows);
 
-export const totalOfRows = (numbers: Numbers, rows: readonly PaymentRow[]) =>
-  roundMoney(sum(rows.map(({ value }) => value ?? 0)), baseOf(numbers));
+function sumsOf(
+  payments: readonly Payment[],
+  convert: Converter,
+  base: Currency,
+) {
+  const ofKind: Partial<Record<PaymentKind, Dec>> = {};
+  let complete = true;
+  for (const payment of payments) {
+    const value = shownValue(payment, convert, base);
+    ofKind[payment.kind] = (ofKind[payment.kind] ?? ZERO).plus(value ?? 0);
+    complete &&= value !== null;
+  }
+  const parts = PAYMENT_KINDS.flatMap(kind => {
+    const amount = ofKind[kind];
+    return amount ? { kind, amount: roundMoney(amount, base) } : [];
+  });
+  const total = roundMoney(sum(Object.values(ofKind)), base);
+  return { total, parts, complete };
+}
 
 /** Newest month first. */
 export function paymentsByMonth(numbers: Numbers): PaymentMonth[] {
-  const months = groupBy(paymentRows(numbers), ({ payment }) =>
-    monthOf(payment.payDate),
-  );
-  return [...months].map(([month, rows]) => ({
-    month,
-    total: totalOfRows(numbers, rows),
-    complete: rows.every(({ value }) => value !== null),
-    rows,
-  }));
+  const { convert, recall } = numbers;
+  return rowsByMonth(numbers).map(({ month, payments, rows }) => {
+    let known: ReturnType<typeof sumsOf> | undefined;
+    const sums = () =>
+      (known ??= recall(sumsOf, payments, convert, baseOf(numbers)));
+    return {
+      month,
+      rows,
+      get total() {
+        return sums().total;
+      },
+      get parts() {
+        return sums().parts;
+      },
+      get complete() {
+        return sums().complete;
+      },
+    };
+  });
 }
 
 export interface IncomeChart {
   /** The last 12 months, oldest first, ending with this one. */
-  bars: {
-    month: string;
-    total: string;
-    parts: { kind: PaymentKind; amount: string }[];
-  }[];
+  bars: Pick<PaymentMonth, 'month' | 'total' | 'parts'>[];
   /** The kinds that some bar has, for the legend. */
   kinds: PaymentKind[];
   /** Monthly passive income, which the chart draws as a line. */
@@ -114,13 +91,9 @@ export function incomeChart(
   const base = baseOf(numbers);
   const bars = Array.from({ length: 12 }, (_, index) => {
     const month = monthOf(addMonths(firstOfMonth(numbers.today), index - 11));
-    const rows = months.find(other => other.month === month)?.rows ?? [];
-    const ofKind = groupBy(rows, ({ payment }) => payment.kind);
-    const parts = PAYMENT_KINDS.filter(kind => ofKind.has(kind)).map(kind => ({
-      kind,
-      amount: totalOfRows(numbers, ofKind.get(kind) ?? []),
-    }));
-    return { month, total: totalOfRows(numbers, rows), parts };
+    const paid = months.find(other => other.month === month);
+    const total = paid?.total ?? roundMoney(0, base);
+    return { month, total, parts: paid?.parts ?? [] };
   });
   const average = roundMoney(numbers.monthlyIncome, base);
   return {

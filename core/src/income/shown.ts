@@ -1,6 +1,6 @@
 import type { Currency } from '../money/currencies';
-import { roundMoney, type Dec } from '../money/decimal';
-import { baseOf, type Numbers } from '../numbers/numbers';
+import { roundMoney } from '../money/decimal';
+import type { Converter } from '../money/rates';
 import type { Holding } from '../schemas/holding';
 
 /** The user's own label, or else the holding's name. */
@@ -11,10 +11,10 @@ export const nameOf = (
 
 /** An amount in the base currency at today's rate; null without one. */
 export function shownValue(
-  numbers: Numbers,
-  amount: Dec | string,
-  currency: Currency,
+  { amount, currency }: { amount: string; currency: Currency },
+  convert: Converter,
+  base: Currency,
 ): string | null {
-  const factor = numbers.convert(currency);
-  return factor && roundMoney(factor.times(amount), baseOf(numbers));
+  const factor = convert(currency);
+  return factor && roundMoney(factor.times(amount), base);
 }

@@ -34,5 +34,17 @@ const fixed = (value: Decimal.Value, places: number): string =>
 export const roundMoney = (value: Decimal.Value, currency: Currency): string =>
   fixed(value, placesOf(currency));
 
+/**
+ * Gives a part's share of `whole` as `roundPercent` shows it, or null of 0. It
+ * counts halves of the last digit, which spares a division to 40 digits.
+ */
+export function sharesOf(whole: Dec): (part: Dec) => string | null {
+  const half = whole.div(2000);
+  return part =>
+    half.isZero()
+      ? null
+      : (Math.ceil(part.divToInt(half).toNumber() / 2) / 10).toFixed(1);
+}
+
 /** A percentage as it is shown. */
 export const roundPercent = (value: Decimal.Value): string => fixed(value, 1);

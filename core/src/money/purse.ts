@@ -10,6 +10,24 @@ export function addTo(purse: Purse, currency: Currency, amount: Dec | string) {
   purse[currency] = (purse[currency] ?? ZERO).plus(amount);
 }
 
+/** A purse for each type of holding, or each kind of income. */
+export type Purses<Key extends string> = Partial<Record<Key, Purse>>;
+
+export const currenciesIn = (purses: Purses<string>): Currency[] =>
+  Object.values(purses).flatMap(
+    purse => Object.keys(purse ?? {}) as Currency[],
+  );
+
+export function pooled(
+  purses: Partial<Record<string, Partial<Record<Currency, Dec | string>>>>,
+): Purse {
+  const pool: Purse = {};
+  for (const purse of Object.values(purses)) {
+    entriesOf(purse ?? {}).forEach(([code, held]) => addTo(pool, code, held));
+  }
+  return pool;
+}
+
 /** Leaves out what has no rate, and names those currencies. */
 export function worthOf(
   purse: Partial<Record<Currency, Dec | string>>,

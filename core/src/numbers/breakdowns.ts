@@ -1,11 +1,12 @@
-/** The lines behind each of the three numbers. Each list adds up to it. */
-import { byId } from '../collections';
+/** The lines behind each of the three numbers. With its `rounding`, each list adds up to it. */
+import { byId, entriesOf } from '../collections';
 import { movesOver, type Moves } from '../history/moves';
 import { spanOf, timelineOf } from '../history/timeline';
 import { nameOf } from '../income/shown';
 import { apportion } from '../money/apportion';
 import type { Currency } from '../money/currencies';
-import { Dec, roundMoney, roundPercent, sum } from '../money/decimal';
+import { roundMoney, roundPercent, sharesOf } from '../money/decimal';
+import { pooled } from '../money/purse';
 import type { HoldingType } from '../schemas/holding';
 import type { PaymentKind } from '../schemas/payment';
 import type { Snapshot } from '../schemas/snapshot';
@@ -18,13 +19,17 @@ import {
   type Milestone,
   type NextMilestone,
 } from './milestones';
-import { baseOf, percentOf, type Numbers } from './numbers';
+import { baseOf, percentOf, type Numbers, type ValuedHolding } from './numbers';
 import {
   allocationOf,
   groupsOf,
   incomeByKind,
-  netWorthBy,
+  largestFirst,
+  roundingOf,
   sliceOf,
+  sourceOf,
+  totalShown,
+  worthParts,
   type Slice,
 } from './slices';
 
@@ -36,6 +41,8 @@ export interface NetWorthBreakdown {
   byCurrency: (Slice<Currency> & { local: string })[];
   /** `key` is the holding's id. */
   byHolding: (Slice<string> & { name: string; type: HoldingType })[];
+  /** What each of the three lists lacks of `total`, if anything. */
+  rounding: string | null;
   /** This month's. Null on the first day. */
   moves: Moves | null;
   gaps: Gap[];
@@ -47,31 +54,40 @@ export function netWorthBreakdown(
 ): NetWorthBreakdown {
   const currency = baseOf(numbers);
   const days = timelineOf(numbers, snapshots);
+  const parts = worthParts(numbers);
+  const byType = allocationOf(numbers);
+  const held = pooled(numbers.worthByType);
+  const purses = Object.fromEntries(
+    entriesOf(held).map(([code, amount]) => [code, { [code]: amount }]),
+  );
+  const shareOf = sharesOf(numbers.netWorth);
   return {
     currency,
     total: roundMoney(numbers.netWorth, currency),
-    byType: allocationOf(numbers),
-    byCurrency: netWorthBy(
+    byType,
+    byCurrency: groupsOf<Currency, ValuedHolding>(
       numbers,
-      held => held.price?.currency ?? currency,
+      purses,
+      parts,
+      ({ price }) => price?.currency ?? currency,
     ).map(group => ({
       ...sliceOf(group),
-      local: roundMoney(
-        sum(group.items.map(({ local }) => local ?? 0)),
-        group.key,
-      ),
+      local: roundMoney(held[group.key] ?? 0, group.key),
     })),
-    byHolding: netWorthBy(numbers, ({ holding }) => holding).map(group => {
-      const { id, name, type } = group.key;
-      return { ...sliceOf(group), key: id, name, type };
+    byHolding: largestFirst(parts).map(({ item, exact, amount }) => {
+      const { id, name, type } = item.holding;
+      return { key: id, name, type, amount, percent: shareOf(exact) };
     }),
+    rounding: roundingOf(numbers.netWorth, byType, currency),
     moves: movesOver(spanOf(days, firstOfMonth(numbers.today))),
     gaps: gapsOf(numbers, 'netWorth'),
   };
 }
 
 /** A holding's dividends or interest, or a recurring entry. */
-export interface IncomeSource extends Slice<string> {
+export interface IncomeSource {
+  key: string;
+  amount: string;
   kind: PaymentKind;
   holdingId: string | null;
   seriesId: string | null;
@@ -82,49 +98,38 @@ export interface IncomeSource extends Slice<string> {
 
 export interface IncomeKind extends Slice<PaymentKind> {
   yearly: string;
-  /** These add up to `amount`. */
-  sources: IncomeSource[];
 }
 
 export interface IncomeBreakdown {
   currency: Currency;
   total: string;
   yearly: string;
-  byKind: IncomeKind[];
-  /** `recorded` and `estimated` add up to `total`. */
+  /** A kind's sources add up to its amount. */
+  byKind: (IncomeKind & { sources: IncomeSource[] })[];
   recorded: string;
   estimated: string;
+  /** What the kinds, or `recorded` and `estimated`, lack of `total`. */
+  rounding: string | null;
   gaps: Gap[];
 }
 
-function kindsOf(numbers: Numbers) {
-  const holdings = byId(numbers.portfolio.holdings);
-  return incomeByKind(numbers).map(group => {
-    const sources = groupsOf(
-      numbers,
-      new Dec(group.amount),
-      group.items,
-      line =>
-        [line.kind, line.seriesId ?? line.holdingId, line.estimated].join(':'),
-    ).map((source): IncomeSource => {
-      const line = source.items[0]!;
-      const { kind, holdingId, seriesId, estimated } = line;
-      const name = nameOf(line, holdings);
-      return { ...sliceOf(source), kind, holdingId, seriesId, name, estimated };
-    });
-    const yearly = roundMoney(group.exact.times(12), baseOf(numbers));
-    return { exact: group.exact, line: { ...sliceOf(group), yearly, sources } };
-  });
-}
+type KindGroup = ReturnType<typeof incomeByKind>[number];
+
+const kindOf = (group: KindGroup, base: Currency): IncomeKind => ({
+  ...sliceOf(group),
+  yearly: roundMoney(group.exact, base),
+});
 
 export function incomeBreakdown(numbers: Numbers): IncomeBreakdown {
   const currency = baseOf(numbers);
-  const byKind = kindsOf(numbers).map(({ line }) => line);
-  const sources = byKind.flatMap(kind => kind.sources);
+  const holdings = numbers.recall(byId, numbers.portfolio.holdings);
+  const kinds = incomeByKind(numbers);
   const totalOf = (estimated: boolean) =>
     roundMoney(
-      sum(
-        sources.map(line => (line.estimated === estimated ? line.amount : 0)),
+      totalShown(
+        kinds.flatMap(({ parts }) =>
+          parts.filter(({ item }) => item.estimated === estimated),
+        ),
       ),
       currency,
     );
@@ -132,9 +137,17 @@ export function incomeBreakdown(numbers: Numbers): IncomeBreakdown {
     currency,
     total: roundMoney(numbers.monthlyIncome, currency),
     yearly: roundMoney(numbers.yearlyIncome, currency),
-    byKind,
+    byKind: kinds.map(group => ({
+      ...kindOf(group, currency),
+      sources: largestFirst(group.parts).map(({ item, amount }) => {
+        const { kind, holdingId, seriesId, estimated } = item;
+        const named = { key: sourceOf(item), name: nameOf(item, holdings) };
+        return { ...named, amount, kind, holdingId, seriesId, estimated };
+      }),
+    })),
     recorded: totalOf(false),
     estimated: totalOf(true),
+    rounding: roundingOf(numbers.monthlyIncome, kinds, currency),
     gaps: gapsOf(numbers, 'income'),
   };
 }
@@ -147,6 +160,8 @@ export interface CoverageBreakdown {
   spending: string | null;
   /** Each `covers` is a percent of spending; they add up to `percent`. */
   byKind: (IncomeKind & { covers: string | null })[];
+  /** What the kinds lack of `monthlyIncome`, if anything. */
+  rounding: string | null;
   milestones: { percent: Milestone; reached: boolean }[];
   next: NextMilestone | null;
   gaps: Gap[];
@@ -155,8 +170,9 @@ export interface CoverageBreakdown {
 export function coverageBreakdown(numbers: Numbers): CoverageBreakdown {
   const { spending, coveragePercent } = numbers;
   const currency = baseOf(numbers);
-  const kinds = kindsOf(numbers);
-  const parts = kinds.flatMap(({ exact }) => percentOf(exact, spending) ?? []);
+  const kinds = incomeByKind(numbers);
+  const aYear = spending && spending.times(12);
+  const parts = kinds.flatMap(({ exact }) => percentOf(exact, aYear) ?? []);
   const covers = coveragePercent ? apportion(parts, 1, coveragePercent) : [];
   const reached = milestonesReached(numbers);
   return {
@@ -164,10 +180,11 @@ export function coverageBreakdown(numbers: Numbers): CoverageBreakdown {
     percent: coveragePercent && roundPercent(coveragePercent),
     monthlyIncome: roundMoney(numbers.monthlyIncome, currency),
     spending: spending && roundMoney(spending, currency),
-    byKind: kinds.map(({ line }, index) => ({
-      ...line,
+    byKind: kinds.map((group, index) => ({
+      ...kindOf(group, currency),
       covers: covers[index] ?? null,
     })),
+    rounding: roundingOf(numbers.monthlyIncome, kinds, currency),
     milestones: MILESTONES.map(percent => ({
       percent,
       reached: reached.includes(percent),

@@ -2,6 +2,7 @@ import { isLedgerFull } from '../income/bookings';
 import { hasMatured } from '../income/schedules';
 import { PRICE_MAX_AGE_MS } from '../limits';
 import type { Currency } from '../money/currencies';
+import { currenciesIn } from '../money/purse';
 import { isTradable, type Holding } from '../schemas/holding';
 import { addDays, earlierOf } from '../time/calendar';
 import type { Numbers, ValuedHolding } from './numbers';
@@ -118,17 +119,18 @@ export function holdingGapsIn(numbers: Numbers) {
 }
 
 /** The numbers that each foreign currency is converted for. */
-function usesOfRates({ holdings, income, portfolio, currency: base }: Numbers) {
+function usesOfRates(numbers: Numbers) {
+  const { worthByType, earnedByKind, portfolio, currency: base } = numbers;
   const uses = new Map<Currency, Set<NumberName>>();
-  const note = (currency: Currency | null | undefined, names: NumberName[]) => {
+  const note = (currency: Currency | null, names: NumberName[]) => {
     if (currency && currency !== base) {
       const known = uses.get(currency) ?? new Set();
       names.forEach(name => known.add(name));
       uses.set(currency, known);
     }
   };
-  holdings.forEach(({ price }) => note(price?.currency, NET_WORTH));
-  income.forEach(line => note(line.currency, INCOME));
+  currenciesIn(worthByType).forEach(code => note(code, NET_WORTH));
+  currenciesIn(earnedByKind).forEach(code => note(code, INCOME));
   const { monthlySpending, spendingCurrency } = portfolio.settings;
   note(Number(monthlySpending) > 0 ? spendingCurrency : null, ['coverage']);
   return uses;

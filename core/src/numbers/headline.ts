@@ -5,6 +5,7 @@ import { spanOf, timelineOf } from '../history/timeline';
 import { upcomingPayments, type UpcomingPayment } from '../income/upcoming';
 import type { Currency } from '../money/currencies';
 import { roundMoney, roundPercent } from '../money/decimal';
+import { currenciesIn, type Purses } from '../money/purse';
 import type { HoldingType } from '../schemas/holding';
 import type { RateTable } from '../schemas/market';
 import type { PaymentKind } from '../schemas/payment';
@@ -12,7 +13,7 @@ import type { Snapshot } from '../schemas/snapshot';
 import { earlierOf, firstOfMonth } from '../time/calendar';
 import { gapsOf, type Gap, type GapKind } from './gaps';
 import { baseOf, type Numbers } from './numbers';
-import { allocationOf, incomeByKind, sliceOf, type Slice } from './slices';
+import { sharesIn, type Share } from './slices';
 
 /** All that Home draws: plain JSON, rounded, and of bounded size. */
 export interface Headline {
@@ -33,19 +34,21 @@ export interface Headline {
   rates: { origin: RateTable['origin']; date: string } | null;
   /** From prices and rates alone. Null on the first day. */
   changeThisMonth: string | null;
-  incomeByKind: Slice<PaymentKind>[];
-  allocation: Slice<HoldingType>[];
+  incomeByKind: Share<PaymentKind>[];
+  allocation: Share<HoldingType>[];
   history: Record<ChartRange, HistoryChart>;
   nextPayments: UpcomingPayment[];
 }
 
 /** The rate table, if some holding or income is converted by it. */
-function ratesInUse({ holdings, income, portfolio, currency }: Numbers) {
-  const foreign = (code: Currency | null | undefined) =>
-    code && code !== currency;
-  return holdings.some(({ price }) => foreign(price?.currency)) ||
-    income.some(line => foreign(line.currency)) ||
-    foreign(portfolio.settings.spendingCurrency)
+function ratesInUse(numbers: Numbers) {
+  const { worthByType, earnedByKind, portfolio, currency } = numbers;
+  const used = [
+    ...currenciesIn(worthByType),
+    ...currenciesIn(earnedByKind),
+    portfolio.settings.spendingCurrency,
+  ];
+  return used.some(code => code && code !== currency)
     ? portfolio.market.rates
     : null;
 }
@@ -55,9 +58,12 @@ function ratesInUse({ holdings, income, portfolio, currency }: Numbers) {
  * quotes, that of the rates. A symbol that is no longer listed does not count.
  */
 function refreshedAt(numbers: Numbers): string | null {
-  const fetches = numbers.holdings.flatMap(({ price, instrument }) =>
-    price?.quote && !instrument?.unknown ? price.quote.fetchedAt : [],
-  );
+  const fetches = numbers.holdings
+    .map(
+      ({ price, instrument }) =>
+        !instrument?.unknown && price?.quote?.fetchedAt,
+    )
+    .filter(at => typeof at === 'string');
   if (fetches.length > 0) {
     return fetches.reduce(earlierOf);
   }
@@ -75,6 +81,11 @@ export function headlineOf(
   const gaps = [...groupBy(gapsOf(numbers), gap => gap.kind)];
   const rates = ratesInUse(numbers);
   const ratesAsOf = rates?.rates[currency]?.asOf;
+  const shares = <Key extends string>(purses: Purses<Key>) =>
+    sharesIn(purses, numbers.convert).map(({ key, percent }) => ({
+      key,
+      percent,
+    }));
   return {
     currency,
     today,
@@ -93,9 +104,9 @@ export function headlineOf(
       date: (ratesAsOf ?? rates.fetchedAt).slice(0, 10),
     },
     changeThisMonth: movesOver(spanOf(days, firstOfMonth(today)))?.gain ?? null,
-    incomeByKind: incomeByKind(numbers).map(sliceOf),
-    allocation: allocationOf(numbers),
-    history: chartsOf(days, today),
+    incomeByKind: shares(numbers.earnedByKind),
+    allocation: shares(numbers.worthByType),
+    history: chartsOf(days, today, numbers.recall),
     nextPayments: upcomingPayments(numbers, { limit: 3 }),
   };
 }

@@ -2,13 +2,15 @@ import { instrumentOf } from '../holdings/instrument';
 import { priceOf, type UnitPrice } from '../holdings/price';
 import { withSplits } from '../holdings/splits';
 import { incomeLines, type IncomeLine } from '../income/lines';
+import { afresh, type Recall } from '../memory';
 import type { Currency } from '../money/currencies';
-import { ZERO, type Dec } from '../money/decimal';
-import { addTo, worthOf, type Purse } from '../money/purse';
+import type { Dec } from '../money/decimal';
+import { addTo, pooled, worthOf, type Purses } from '../money/purse';
 import { converterTo, type Converter } from '../money/rates';
 import type { Portfolio } from '../portfolio';
-import type { Holding } from '../schemas/holding';
-import type { Instrument } from '../schemas/market';
+import type { Holding, HoldingType } from '../schemas/holding';
+import type { Instrument, RateTable } from '../schemas/market';
+import type { PaymentKind } from '../schemas/payment';
 import { dayIn } from '../time/calendar';
 
 export interface ValuedHolding {
@@ -29,10 +31,16 @@ export interface Numbers {
   today: string;
   currency: Currency | null;
   convert: Converter;
+  /** Spares the views what they worked out for earlier numbers. */
+  recall: Recall;
   /** The undeleted ones. */
   holdings: ValuedHolding[];
+  /** What the priced holdings are worth, before conversion. */
+  worthByType: Purses<HoldingType>;
   netWorth: Dec;
   income: IncomeLine[];
+  /** A year's income, before conversion. */
+  earnedByKind: Purses<PaymentKind>;
   yearlyIncome: Dec;
   monthlyIncome: Dec;
   /** A month's, in the base currency. Null if unset, 0 or without a rate. */
@@ -54,48 +62,64 @@ export function baseOf({ currency }: Numbers): Currency {
   return currency;
 }
 
-export function computeNumbers(portfolio: Portfolio, now: Date): Numbers {
+const converterIn = (base: Currency | null, rates: RateTable | null) =>
+  base ? converterTo(rates, base) : () => null;
+
+function valued(
+  stored: Holding,
+  instrument: Instrument | undefined,
+  convert: Converter,
+): ValuedHolding {
+  const holding = withSplits(stored, instrument);
+  const price = priceOf(holding, instrument);
+  const local = price && price.amount.times(holding.quantity);
+  const value = price && local && convert(price.currency)?.times(local);
+  return { holding, instrument, price, local, value: value ?? null };
+}
+
+/** With a `newMemory()`, only what changed since its last use is worked out. */
+export function computeNumbers(
+  portfolio: Portfolio,
+  now: Date,
+  recall: Recall = afresh,
+): Numbers {
   const { settings, market } = portfolio;
   const today = dayIn(now, settings.timeZone);
   const currency = settings.baseCurrency;
-  const convert = currency ? converterTo(market.rates, currency) : () => null;
-  const missingRates = new Set<Currency>();
-  const inBase = (amount: Dec | string, from: Currency) => {
-    const factor = convert(from);
-    if (!factor) {
-      missingRates.add(from);
-    }
-    return factor && factor.times(amount);
-  };
+  const convert = recall(converterIn, currency, market.rates);
 
   const holdings: ValuedHolding[] = [];
-  let netWorth = ZERO;
-  let priced = true;
+  const worthByType: Purses<HoldingType> = {};
   for (const stored of portfolio.holdings) {
     if (!stored.deletedAt) {
       const instrument = instrumentOf(stored, market);
-      const holding = withSplits(stored, instrument);
-      const price = priceOf(holding, instrument);
-      const local = price && price.amount.times(holding.quantity);
-      const value = price && local && inBase(local, price.currency);
-      holdings.push({ holding, instrument, price, local, value });
-      netWorth = value ? netWorth.plus(value) : netWorth;
-      priced &&= price !== null;
+      const held = recall(valued, stored, instrument, convert);
+      holdings.push(held);
+      if (held.price && held.local) {
+        const purse = (worthByType[stored.type] ??= {});
+        addTo(purse, held.price.currency, held.local);
+      }
     }
   }
+  const worth = worthOf(pooled(worthByType), convert);
 
-  const income = incomeLines(portfolio, holdings, today);
-  const earned: Purse = {};
-  income.forEach(line => addTo(earned, line.currency, line.yearly));
-  const { total: yearlyIncome, missing } = worthOf(earned, convert);
-  missing.forEach(code => missingRates.add(code));
+  const income = incomeLines(portfolio, holdings, today, recall);
+  const earnedByKind: Purses<PaymentKind> = {};
+  for (const line of income) {
+    addTo((earnedByKind[line.kind] ??= {}), line.currency, line.yearly);
+  }
+  const earned = worthOf(pooled(earnedByKind), convert);
 
   const { monthlySpending } = settings;
   const spentIn = settings.spendingCurrency ?? currency;
-  const spending =
-    monthlySpending && spentIn && Number(monthlySpending) > 0
-      ? inBase(monthlySpending, spentIn)
-      : null;
+  const spent = worthOf(
+    spentIn && Number(monthlySpending) > 0
+      ? { [spentIn]: monthlySpending }
+      : {},
+    convert,
+  );
+  const spending = spent.total.isZero() ? null : spent.total;
+  const missing = new Set([worth, earned, spent].flatMap(sum => sum.missing));
 
   return {
     portfolio,
@@ -103,14 +127,17 @@ export function computeNumbers(portfolio: Portfolio, now: Date): Numbers {
     today,
     currency,
     convert,
+    recall,
     holdings,
-    netWorth,
+    worthByType,
+    netWorth: worth.total,
     income,
-    yearlyIncome,
-    monthlyIncome: yearlyIncome.div(12),
+    earnedByKind,
+    yearlyIncome: earned.total,
+    monthlyIncome: earned.total.div(12),
     spending,
-    coveragePercent: percentOf(yearlyIncome, spending && spending.times(12)),
-    missingRates: [...missingRates],
-    complete: priced && missingRates.size === 0,
+    coveragePercent: percentOf(earned.total, spending && spending.times(12)),
+    missingRates: [...missing],
+    complete: missing.size === 0 && holdings.every(({ price }) => price),
   };
 }

@@ -1,12 +1,16 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { TestAccount } from '../../test/account';
-import { paid } from '../../test/inputs';
-import { largePortfolio } from '../../test/largePortfolio';
-import { split } from '../../test/market';
+import {
+  bases,
+  forAccounts,
+  steps,
+  take,
+  TODAY,
+} from '../../test/someAccounts';
 import { monthMoves } from '../history/moves';
-import { inputOf } from '../holdings/toInput';
-import { Dec, sum } from '../money/decimal';
+import { holdingDetail } from '../holdings/detail';
+import { holdingsList } from '../holdings/list';
+import { Dec, roundPercent, sum } from '../money/decimal';
 import { holdingSchema } from '../schemas/holding';
 import { paymentSchema } from '../schemas/payment';
 import { snapshotSchema } from '../schemas/snapshot';
@@ -18,81 +22,9 @@ import {
 } from './breakdowns';
 import { percentOf } from './numbers';
 
-const TODAY = '2026-06-01';
-const bases = fc.constantFrom('EUR', 'USD', 'JPY', 'GBP');
-
-const accounts = fc.record({
-  seed: fc.nat(),
-  stocks: fc.integer({ min: 1, max: 8 }),
-  monthsHeld: fc.nat(16),
-  baseCurrency: bases,
-});
-
-function forAccounts(extra, check) {
-  fc.assert(
-    fc.property(accounts, extra, ({ baseCurrency, ...options }, value) => {
-      const account = new TestAccount(TODAY);
-      account.portfolio = largePortfolio({
-        ...options,
-        today: TODAY,
-        withOthers: true,
-      });
-      account.set({ baseCurrency });
-      check(account, value);
-    }),
-    { seed: 3, numRuns: 40 },
-  );
-}
-
 const expectSum = (parts, total) =>
   expect(sum(parts).toFixed()).toBe(new Dec(total).toFixed());
 const amounts = lines => lines.map(line => line.amount);
-
-const steps = fc.array(
-  fc.record({
-    days: fc.nat(9),
-    act: fc.constantFrom(
-      'buy',
-      'type',
-      'remove',
-      'split',
-      'price',
-      'rate',
-      'sell',
-    ),
-    size: fc.integer({ min: 1, max: 40 }),
-  }),
-  { maxLength: 12, size: 'max' },
-);
-
-/** Moves the calendar, then does one thing to the first holding or the market. */
-function take(account, { days, act, size }) {
-  const today = account.on(addDays(account.today, days)).today;
-  const { holding, price, instrument } = account.numbers.holdings[0];
-  const { id, symbol } = holding;
-  const past = addDays(today, -size * 4);
-  if (act === 'rate') {
-    const USD = `0.${50 + size}`;
-    account.rates({ USD, HKD: '0.1', GBP: '1.2', CNY: '0.13', JPY: '0.006' });
-  } else if (act === 'type') {
-    account.pay(paid(String(size), past, { holdingId: id }));
-  } else if (act === 'remove' && account.payments.length > 0) {
-    account.write({ op: 'deletePayment', id: account.payments.at(-1).id });
-  } else if (symbol && act === 'buy') {
-    const quantity = new Dec(holding.quantity).plus(size).toFixed();
-    account.put({ ...inputOf(holding), quantity, effectiveDate: past }, id);
-  } else if (symbol && act === 'sell') {
-    account.write({ op: 'deleteHolding', id, mistake: size % 2 === 0 });
-  } else if (symbol) {
-    const splits = [
-      ...instrument.splits,
-      ...(act === 'split' && instrument.splits.length === 0
-        ? [split(today, '3', '2')]
-        : []),
-    ];
-    account.price(String(size), price.currency, { symbol, splits });
-  }
-}
 
 it('has shares that add up to 100% before rounding', () =>
   forAccounts(fc.constant(0), ({ numbers }) => {
@@ -106,20 +38,44 @@ it('has breakdowns that add up to their headlines', () =>
   forAccounts(fc.constant(0), ({ numbers, summary }) => {
     const worth = netWorthBreakdown(numbers, []);
     for (const lines of [worth.byType, worth.byCurrency, worth.byHolding]) {
-      expectSum(amounts(lines), summary.netWorth);
-      expectSum(
-        lines.map(line => line.percent),
-        100,
-      );
+      expectSum([...amounts(lines), worth.rounding ?? 0], summary.netWorth);
     }
     const income = incomeBreakdown(numbers);
-    expectSum(amounts(income.byKind), summary.monthlyIncome);
-    expectSum([income.recorded, income.estimated], summary.monthlyIncome);
+    const rounding = income.rounding ?? 0;
+    expectSum([...amounts(income.byKind), rounding], summary.monthlyIncome);
+    expectSum(
+      [income.recorded, income.estimated, rounding],
+      summary.monthlyIncome,
+    );
     income.byKind.forEach(kind =>
       expectSum(amounts(kind.sources), kind.amount),
     );
     const covers = coverageBreakdown(numbers).byKind.map(kind => kind.covers);
     expectSum(covers, summary.coveragePercent);
+  }));
+
+it('shows one value and one share for a holding, wherever it is listed', () =>
+  forAccounts(fc.constant(0), ({ numbers, summary }) => {
+    const { byHolding, byType } = netWorthBreakdown(numbers, []);
+    const { groups } = holdingsList(numbers);
+    for (const { type, total, rows } of groups) {
+      expectSum(
+        rows.map(row => row.value),
+        total,
+      );
+      expect(byType.find(({ key }) => key === type).amount).toBe(total);
+    }
+    const rows = groups.flatMap(group => group.rows);
+    summary.holdings.forEach(({ id, ...shown }, index) => {
+      const exact = percentOf(numbers.holdings[index].value, numbers.netWorth);
+      expect(shown.sharePercent).toBe(roundPercent(exact));
+      expect(rows.find(row => row.holding.id === id)).toMatchObject(shown);
+      expect(holdingDetail(numbers, id)).toMatchObject(shown);
+      expect(byHolding.find(({ key }) => key === id)).toMatchObject({
+        amount: shown.value,
+        percent: shown.sharePercent,
+      });
+    });
   }));
 
 it('keeps coverage when the base currency changes', () =>

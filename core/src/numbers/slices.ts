@@ -1,51 +1,128 @@
-import { groupBy } from '../collections';
+/**
+ * A holding or a source of income is rounded on its own, so it reads the same
+ * wherever it is shown, and a group is the sum of its members as shown.
+ */
+import { entriesOf, groupBy } from '../collections';
 import type { IncomeLine } from '../income/lines';
-import { apportion, apportionMoney } from '../money/apportion';
-import { Dec, sum } from '../money/decimal';
+import { placesOf, type Currency } from '../money/currencies';
+import { roundMoney, sharesOf, sum, type Dec } from '../money/decimal';
+import { worthOf, type Purses } from '../money/purse';
+import type { Converter } from '../money/rates';
 import type { HoldingType } from '../schemas/holding';
 import type { PaymentKind } from '../schemas/payment';
-import { baseOf, percentOf, type Numbers, type ValuedHolding } from './numbers';
+import { baseOf, type Numbers, type ValuedHolding } from './numbers';
 
-/** A line of a breakdown. Amounts add up to the total, and percents to 100. */
-export interface Slice<Key> {
+export interface Share<Key> {
   key: Key;
-  amount: string;
-  /** Null when the total is 0. */
+  /** Rounded on its own. Null when the total is 0. */
   percent: string | null;
 }
 
-export interface Group<Key, Item> extends Slice<Key> {
-  exact: Dec;
-  items: Item[];
+/** A line of a breakdown. */
+export interface Slice<Key> extends Share<Key> {
+  amount: string;
 }
 
-/** Splits `total` among groups of items, largest first. */
-export function groupsOf<Key, Item extends { value: Dec }>(
-  numbers: Numbers,
+/** A holding's value, or a source's monthly income, in the base currency. */
+export interface Part<Item> {
+  item: Item;
+  exact: Dec;
+  shown: Dec;
+  amount: string;
+  /** For ordering only. */
+  size: number;
+}
+
+function partOf<Item>(item: Item, exact: Dec, base: Currency): Part<Item> {
+  const shown = exact.toDecimalPlaces(placesOf(base));
+  const amount = roundMoney(shown, base);
+  return { item, exact, shown, amount, size: Number(amount) };
+}
+
+export const largestFirst = <Item>(parts: readonly Part<Item>[]) =>
+  [...parts].sort((left, right) => right.size - left.size);
+
+export const totalShown = (parts: readonly Part<unknown>[]): Dec =>
+  sum(parts.map(({ shown }) => shown));
+
+/** What a total has over its lines as shown; null when they add up to it. */
+export function roundingOf(
   total: Dec,
-  items: readonly Item[],
-  keyOf: (item: Item) => Key,
-): Group<Key, Item>[] {
-  const groups = [...groupBy(items, keyOf)]
-    .map(([key, members]) => ({
-      key,
-      items: members,
-      exact: sum(members.map(({ value }) => value)),
-    }))
-    .sort((left, right) => right.exact.comparedTo(left.exact));
-  const parts = groups.map(({ exact }) => exact);
-  const amounts = apportionMoney(parts, baseOf(numbers), total);
-  const whole = sum(parts);
-  const percents = apportion(
-    parts.flatMap(part => percentOf(part, whole) ?? []),
-    1,
-    new Dec(100),
+  lines: Slice<unknown>[],
+  base: Currency,
+) {
+  const rest = total
+    .toDecimalPlaces(placesOf(base))
+    .minus(sum(lines.map(({ amount }) => amount)));
+  return rest.isZero() ? null : roundMoney(rest, base);
+}
+
+/** Null for a holding that the totals leave out. */
+const worthPart = (held: ValuedHolding, base: Currency) =>
+  held.value && partOf(held, held.value, base);
+
+export function worthParts(numbers: Numbers): Part<ValuedHolding>[] {
+  const base = baseOf(numbers);
+  return numbers.holdings
+    .map(held => numbers.recall(worthPart, held, base))
+    .filter(part => part !== null);
+}
+
+/** `lines` are those of one source. Null when none of them has a rate. */
+function incomePart(lines: IncomeLine[], convert: Converter, base: Currency) {
+  const yearly = lines.flatMap(
+    line => convert(line.currency)?.times(line.yearly) ?? [],
   );
-  return groups.map((group, index) => ({
-    ...group,
-    amount: amounts[index]!,
-    percent: percents[index] ?? null,
-  }));
+  return yearly.length > 0
+    ? partOf(lines[0]!, sum(yearly).div(12), base)
+    : null;
+}
+
+export const sourceOf = ({
+  kind,
+  seriesId,
+  holdingId,
+  estimated,
+}: IncomeLine) => `${kind}:${seriesId ?? holdingId ?? ''}:${estimated}`;
+
+function incomeParts(numbers: Numbers): Part<IncomeLine>[] {
+  const { income, convert, recall } = numbers;
+  const base = baseOf(numbers);
+  return [...groupBy(income, sourceOf).values()]
+    .map(lines => recall(incomePart, lines, convert, base))
+    .filter(part => part !== null);
+}
+
+/** Largest first. A purse with no rate for any of its currencies has no share. */
+export function sharesIn<Key extends string>(
+  purses: Purses<Key>,
+  convert: Converter,
+): (Share<Key> & { exact: Dec })[] {
+  const counted = entriesOf(purses).flatMap(([key, purse]) => {
+    const { total, missing } = worthOf(purse, convert);
+    return missing.length < Object.keys(purse).length
+      ? { key, exact: total }
+      : [];
+  });
+  const shareOf = sharesOf(sum(counted.map(({ exact }) => exact)));
+  return counted
+    .sort((left, right) => right.exact.comparedTo(left.exact))
+    .map(({ key, exact }) => ({ key, exact, percent: shareOf(exact) }));
+}
+
+/** The shares of `purses`, each with the parts that it is made of. */
+export function groupsOf<Key extends string, Item>(
+  numbers: Numbers,
+  purses: Purses<Key>,
+  parts: readonly Part<Item>[],
+  keyOf: (item: Item) => Key,
+) {
+  const members = groupBy(parts, ({ item }) => keyOf(item));
+  return sharesIn(purses, numbers.convert).map(share => {
+    const own = members.get(share.key) ?? [];
+    const amount = roundMoney(totalShown(own), baseOf(numbers));
+    return { ...share, amount, parts: own };
+  });
 }
 
 export const sliceOf = <Key>({ key, amount, percent }: Slice<Key>) => ({
@@ -54,38 +131,18 @@ export const sliceOf = <Key>({ key, amount, percent }: Slice<Key>) => ({
   percent,
 });
 
-type Counted = ValuedHolding & { value: Dec };
-
-/** Net worth in groups of the holdings that it counts. */
-export const netWorthBy = <Key>(
-  numbers: Numbers,
-  keyOf: (held: Counted) => Key,
-) =>
-  groupsOf(
-    numbers,
-    numbers.netWorth,
-    numbers.holdings.filter((held): held is Counted => held.value !== null),
-    keyOf,
-  );
-
 export const allocationOf = (numbers: Numbers): Slice<HoldingType>[] =>
-  netWorthBy(numbers, ({ holding }) => holding.type).map(sliceOf);
-
-/** An income line with its monthly amount in the base currency. */
-export type CountedLine = IncomeLine & { value: Dec };
-
-const countedIncome = (numbers: Numbers): CountedLine[] =>
-  numbers.income.flatMap(line => {
-    const factor = numbers.convert(line.currency);
-    return factor ? { ...line, value: line.yearly.times(factor).div(12) } : [];
-  });
-
-export const incomeByKind = (
-  numbers: Numbers,
-): Group<PaymentKind, CountedLine>[] =>
   groupsOf(
     numbers,
-    numbers.monthlyIncome,
-    countedIncome(numbers),
-    line => line.kind,
+    numbers.worthByType,
+    worthParts(numbers),
+    ({ holding }) => holding.type,
+  ).map(sliceOf);
+
+export const incomeByKind = (numbers: Numbers) =>
+  groupsOf<PaymentKind, IncomeLine>(
+    numbers,
+    numbers.earnedByKind,
+    incomeParts(numbers),
+    ({ kind }) => kind,
   );

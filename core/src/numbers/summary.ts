@@ -1,5 +1,5 @@
 import { placesOf } from '../money/currencies';
-import { roundMoney, roundPercent, type Dec } from '../money/decimal';
+import { roundMoney, roundPercent, sharesOf, type Dec } from '../money/decimal';
 import type { Portfolio } from '../portfolio';
 import type { Summary, Totals } from '../schemas/summary';
 import { fireOf } from './fire';
@@ -19,10 +19,10 @@ export function totalsOf(numbers: Numbers): Totals {
 /** Rounds a value and its share of assets, each on its own and half up. */
 export function valueAndShare({ currency, netWorth }: Numbers) {
   const places = currency ? placesOf(currency) : 0;
-  const onePercent = netWorth.isZero() ? null : netWorth.div(100);
+  const shareOf = sharesOf(netWorth);
   return (value: Dec | null) => ({
     value: value && value.toFixed(places),
-    sharePercent: value && onePercent && value.div(onePercent).toFixed(1),
+    sharePercent: value && shareOf(value),
   });
 }
 

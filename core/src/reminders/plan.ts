@@ -1,4 +1,4 @@
-import { upcomingPayments } from '../income/upcoming';
+import { announcedDays } from '../income/upcoming';
 import type { Numbers } from '../numbers/numbers';
 import { addDays, compareDates, dayIn } from '../time/calendar';
 import {
@@ -38,21 +38,21 @@ function morningOf(date: string, timeZone: string): number {
   return past * STEP_MS - (24 - HOUR_OF_DAY) * HOUR_MS;
 }
 
-function payDates(numbers: Numbers): string[] {
-  // Seen from yesterday, so that today's is among them.
-  const fromYesterday = { ...numbers, today: addDays(numbers.today, -1) };
-  const announced = upcomingPayments(fromYesterday).filter(
-    ({ status }) => status === 'announced',
-  );
-  return [...new Set(announced.map(({ payDate }) => payDate))];
-}
-
 function sundays({ today }: Numbers): string[] {
   const untilFirst = (7 - new Date(today).getUTCDay()) % 7;
   return Array.from({ length: SUNDAYS_AHEAD }, (_, week) =>
     addDays(today, untilFirst + 7 * week),
   );
 }
+
+const timedIn = (
+  timeZone: string,
+  due: readonly { kind: ReminderKind; date: string }[],
+): PlannedReminder[] =>
+  due.map(({ kind, date }) => ({
+    ...reminderFor(kind, date),
+    at: morningOf(date, timeZone),
+  }));
 
 /** The reminders from today on whose dates are known, soonest first. */
 export function planReminders(numbers: Numbers): PlannedReminder[] {
@@ -61,11 +61,8 @@ export function planReminders(numbers: Numbers): PlannedReminder[] {
     wantsReminder(settings, kind)
       ? datesOf(numbers).map(date => ({ kind, date }))
       : [];
-  return [...dated('dividend', payDates), ...dated('sunday', sundays)]
+  const due = [...dated('dividend', announcedDays), ...dated('sunday', sundays)]
     .sort((left, right) => compareDates(left.date, right.date))
-    .slice(0, MOST_PLANNED)
-    .map(({ kind, date }) => ({
-      ...reminderFor(kind, date),
-      at: morningOf(date, settings.timeZone),
-    }));
+    .slice(0, MOST_PLANNED);
+  return numbers.recall(timedIn, settings.timeZone, due);
 }

@@ -1,4 +1,6 @@
 export const breakdowns = {
+  rounding: 'Rounding',
+  roundingDetail: 'Each line is rounded on its own',
   netWorth: {
     title: 'Net worth',
     total: 'Everything you own, in {{currency}}',

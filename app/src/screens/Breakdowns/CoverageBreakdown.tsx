@@ -8,6 +8,7 @@ import { formatMoney, formatPercent } from '../../i18n/format';
 import { paymentLooks } from '../../styles/kinds';
 import { BreakdownPage, type Section } from './BreakdownPage';
 import { CoverageSummary } from './CoverageSummary';
+import { roundingRows } from './roundingRows';
 
 export function CoverageBreakdown({ numbers }: { numbers: Numbers }) {
   const { t } = useTranslation(['breakdowns', 'common']);
@@ -30,16 +31,19 @@ export function CoverageBreakdown({ numbers }: { numbers: Numbers }) {
     {
       title: t('income.title'),
       detail: t('income.aMonth', { amount: money(monthlyIncome) }),
-      rows: byKind.map(({ key, amount, yearly, covers }) => () => ({
-        ...paymentLooks[key],
-        title: t(`common:paymentKinds.${key}`),
-        detail: t('income.aYear', { amount: money(yearly) }),
-        value: money(amount),
-        valueDetail: covers
-          ? t('coverage.covers', { percent: formatPercent(covers) })
-          : undefined,
-        onPress: () => open({ screen: 'IncomeBreakdown' }),
-      })),
+      rows: [
+        ...byKind.map(({ key, amount, yearly, covers }) => () => ({
+          ...paymentLooks[key],
+          title: t(`common:paymentKinds.${key}`),
+          detail: t('income.aYear', { amount: money(yearly) }),
+          value: money(amount),
+          valueDetail: covers
+            ? t('coverage.covers', { percent: formatPercent(covers) })
+            : undefined,
+          onPress: () => open({ screen: 'IncomeBreakdown' }),
+        })),
+        ...roundingRows(breakdown.rounding, breakdown.currency),
+      ],
     },
     {
       rows: [

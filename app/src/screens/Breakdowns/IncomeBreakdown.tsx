@@ -11,6 +11,7 @@ import { useOpen } from '../../hooks/useOpen';
 import { formatMoney } from '../../i18n/format';
 import { paymentLooks } from '../../styles/kinds';
 import { BreakdownPage, type Section } from './BreakdownPage';
+import { roundingRows } from './roundingRows';
 import { TotalCard } from './TotalCard';
 
 const destinationOf = ({ seriesId, holdingId }: IncomeSource): Destination =>
@@ -53,6 +54,7 @@ export function IncomeBreakdown({ numbers }: { numbers: Numbers }) {
         onPress: () => open(destinationOf(source)),
       })),
     })),
+    { rows: roundingRows(breakdown.rounding, breakdown.currency) },
   ];
 
   return (

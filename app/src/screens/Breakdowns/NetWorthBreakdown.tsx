@@ -14,6 +14,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSnapshots } from '../../store/selectors/portfolio';
 import { holdingLooks } from '../../styles/kinds';
 import { BreakdownPage, type Section } from './BreakdownPage';
+import { roundingRows } from './roundingRows';
 import { TotalCard } from './TotalCard';
 
 const UNPRICED: GapKind[] = ['no_price', 'unknown_symbol', 'no_price_source'];
@@ -54,8 +55,13 @@ export function NetWorthBreakdown({ numbers }: { numbers: Numbers }) {
   const { t } = useTranslation(['breakdowns', 'common']);
   const open = useOpen();
   const snapshots = useAppSelector(selectSnapshots);
+  const breakdown = useMemo(
+    () => netWorthBreakdown(numbers, snapshots),
+    [numbers, snapshots],
+  );
   const { currency, total, byType, byCurrency, byHolding, moves, gaps } =
-    useMemo(() => netWorthBreakdown(numbers, snapshots), [numbers, snapshots]);
+    breakdown;
+  const rounding = roundingRows(breakdown.rounding, currency);
   const gapByHolding = new Map(gaps.map(gap => [gap.holdingId, gap]));
   const figures = ({ amount, percent }: Slice<string>) => ({
     value: formatMoney(amount, currency),
@@ -93,34 +99,43 @@ export function NetWorthBreakdown({ numbers }: { numbers: Numbers }) {
     },
     {
       title: t('netWorth.byType'),
-      rows: byType.map(slice => () => ({
-        ...holdingLooks[slice.key],
-        ...figures(slice),
-        title: t(`common:holdingTypes.${slice.key}`),
-      })),
+      rows: [
+        ...byType.map(slice => () => ({
+          ...holdingLooks[slice.key],
+          ...figures(slice),
+          title: t(`common:holdingTypes.${slice.key}`),
+        })),
+        ...rounding,
+      ],
     },
     ...(moves ? [movesSection(moves, currency, t)] : []),
     {
       title: t('netWorth.byCurrency'),
-      rows: byCurrency.map(slice => () => ({
-        ...figures(slice),
-        title: slice.key,
-        detail:
-          slice.key === currency
-            ? undefined
-            : formatMoney(slice.local, slice.key),
-      })),
+      rows: [
+        ...byCurrency.map(slice => () => ({
+          ...figures(slice),
+          title: slice.key,
+          detail:
+            slice.key === currency
+              ? undefined
+              : formatMoney(slice.local, slice.key),
+        })),
+        ...rounding,
+      ],
     },
     {
       title: t('netWorth.byHolding'),
-      rows: byHolding.map(slice => () => ({
-        ...holdingLooks[slice.type],
-        ...figures(slice),
-        title: slice.name,
-        detail: priceNote(slice.key) ?? t(`common:holdingType.${slice.type}`),
-        onPress: () =>
-          open({ screen: 'HoldingDetail', params: { id: slice.key } }),
-      })),
+      rows: [
+        ...byHolding.map(slice => () => ({
+          ...holdingLooks[slice.type],
+          ...figures(slice),
+          title: slice.name,
+          detail: priceNote(slice.key) ?? t(`common:holdingType.${slice.type}`),
+          onPress: () =>
+            open({ screen: 'HoldingDetail', params: { id: slice.key } }),
+        })),
+        ...rounding,
+      ],
     },
   ];
 

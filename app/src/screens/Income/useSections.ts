@@ -49,11 +49,15 @@ export function useSections(
       ].filter(({ rows }) => rows.length > 0);
     }
     return base && months
-      ? months.map(({ month, total, complete, rows }) => {
-          const amount = formatMoney(total, base);
-          const detail = complete ? amount : t('incomplete', { amount });
-          return { ...titled(month), detail, rows };
-        })
+      ? months.map(paid => ({
+          ...titled(paid.month),
+          rows: paid.rows,
+          // Only the months that scroll into view are added up.
+          get detail() {
+            const amount = formatMoney(paid.total, base);
+            return paid.complete ? amount : t('incomplete', { amount });
+          },
+        }))
       : [];
   }, [upcoming, recurring, months, base, year, t]);
 }

@@ -1,3 +1,4 @@
+import { newMemory } from '@pit/core/memory';
 import { headlineOf } from '@pit/core/numbers/headline';
 import { computeNumbers } from '@pit/core/numbers/numbers';
 import { createSelector } from '@reduxjs/toolkit';
@@ -5,12 +6,15 @@ import { wordHome } from '../../i18n/wordHome';
 import { selectLoaded, selectPortfolio, selectSnapshots } from './portfolio';
 import { selectNow, selectSample } from './session';
 
+/** After a save, only the records that changed are worked out again. */
+const memory = newMemory();
+
 /** Null until a whole copy has loaded and the user has a base currency. */
 export const selectNumbers = createSelector(
   [selectLoaded, selectPortfolio, selectNow],
   (loaded, portfolio, now) =>
     loaded && portfolio.settings.baseCurrency
-      ? computeNumbers(portfolio, now)
+      ? computeNumbers(portfolio, now, memory)
       : null,
 );
 
