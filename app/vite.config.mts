@@ -19,6 +19,7 @@ export default defineConfig({
   ],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
+    alias: { 'react-native-screens': path.join(here, 'web/screens.tsx') },
     extensions: [
       ...extensions.map(end => `.web${end}`),
       ...extensions,

@@ -1,17 +1,21 @@
 import { Refusal } from '@pit/core/refusal';
-import { useFormik, type FormikErrors } from 'formik';
+import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { fieldError } from '../i18n/fieldError';
+import { fieldError, refusedValue } from '../i18n/fieldError';
 
-interface Options<Values, Schema extends z.ZodType> {
+/** A save that is over sooner than this never shows as busy. */
+const BUSY_AFTER_MS = 150;
+
+export interface FormOptions<Values, Schema extends z.ZodType> {
   initialValues: Values;
   schema: Schema;
   /** Turns what was typed into the schema's input, under the same names. */
   toInput?(values: Values): unknown;
   /** Resolve to false to stay on the form. A rejection is shown. */
   onSave(input: z.output<Schema>, values: Values): Promise<boolean | void>;
+  onSaved?(): void;
 }
 
 /** What an input component takes from its form. */
@@ -27,15 +31,14 @@ export interface FieldProps<Value> {
 /** What a page needs to know of the form that it holds. */
 export interface FormStatus {
   submit(): void;
-  dirty: boolean;
   saving: boolean;
-  saved: boolean;
   /** Why the last Save did nothing. */
   failure: string | null;
 }
 
 interface Form<Values> extends FormStatus {
   values: Values;
+  dirty: boolean;
   field<Name extends keyof Values & string>(
     name: Name,
   ): FieldProps<Values[Name]>;
@@ -44,86 +47,88 @@ interface Form<Values> extends FormStatus {
   finishWith(action: () => Promise<void>): Promise<void>;
 }
 
-/** The write rules refuse a value as "field: problem". */
-function refusedField(error: unknown) {
-  const [, name, problem] =
-    (error instanceof Refusal && /^(\w+): (.+)$/.exec(error.message)) || [];
-  return name && problem ? { name, text: fieldError(problem) } : null;
-}
-
 /** A formik form that one of core's schemas checks. */
 export function useForm<Values extends object, Schema extends z.ZodType>({
   initialValues,
   schema,
   toInput = values => values,
   onSave,
-}: Options<Values, Schema>): Form<Values> {
+  onSaved,
+}: FormOptions<Values, Schema>): Form<Values> {
   const { t } = useTranslation('forms');
   const [opening] = useState(initialValues);
+  const [tried, setTried] = useState(false);
+  const [saving, setSaving] = useState(false);
   const [saved, setSaved] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
-  const [refused, setRefused] = useState<ReturnType<typeof refusedField>>(null);
-  const [stop, setStop] = useState<{ name?: string }>({});
-  // A second tap can come before React draws the button as busy.
-  const submitting = useRef(false);
+  const [refused, setRefused] = useState<ReturnType<typeof refusedValue>>(null);
+  const [stop, setStop] = useState<{ name?: string }>();
+  const busy = useRef(false);
 
-  function errorsOf(values: Values) {
-    const errors: Partial<Record<string, string>> = {};
-    for (const issue of schema.safeParse(toInput(values)).error?.issues ?? []) {
-      errors[String(issue.path[0])] ??= fieldError(issue.message);
-    }
-    return errors;
+  // Formik's own submit would draw every field three more times.
+  const formik = useFormik<Values>({
+    initialValues: opening,
+    onSubmit() {},
+    validateOnChange: false,
+    validateOnBlur: false,
+  });
+  const { values } = formik;
+
+  // Worked out on each draw, since `toInput` may use more than the values.
+  const parsed = schema.safeParse(toInput(values));
+  const errors: Partial<Record<string, string>> = {};
+  for (const issue of parsed.error?.issues ?? []) {
+    errors[String(issue.path[0])] ??= fieldError(issue.message);
+  }
+
+  function showFailure(error: unknown) {
+    const field = error instanceof Refusal ? refusedValue(error.message) : null;
+    const reason = error instanceof Error ? error.message : t('failedUnknown');
+    setRefused(field);
+    setFailure(t('failed', { reason: field?.text ?? reason }));
+    return false;
   }
 
   async function attempt(action: () => Promise<boolean | void>) {
-    try {
-      setSaved((await action()) !== false);
-    } catch (error) {
-      const field = refusedField(error);
-      const reason =
-        error instanceof Error ? error.message : t('failedUnknown');
-      setRefused(field);
-      setFailure(t('failed', { reason: field?.text ?? reason }));
+    if (busy.current) {
+      return;
+    }
+    busy.current = true;
+    setFailure(null);
+    const slow = setTimeout(() => setSaving(true), BUSY_AFTER_MS);
+    const done = (await action().catch(showFailure)) !== false;
+    clearTimeout(slow);
+    busy.current = false;
+    setSaving(false);
+    setTried(!done);
+    setSaved(done);
+    if (done) {
+      onSaved?.();
     }
   }
-
-  const formik = useFormik<Values>({
-    initialValues: opening,
-    validate: values => errorsOf(values) as FormikErrors<Values>,
-    validateOnChange: false,
-    validateOnBlur: false,
-    onSubmit: values =>
-      attempt(() => onSave(schema.parse(toInput(values)), values)),
-  });
-
-  // Worked out on each draw, since `toInput` may use more than the values.
-  const errors = errorsOf(formik.values);
-  const tried = formik.submitCount > 0 && !saved;
-  const blocked = tried && Object.keys(errors).length > 0;
 
   function edit(next: (current: Values) => Values) {
     setSaved(false);
     setRefused(null);
-    setStop({});
+    setStop(undefined);
     setFailure(null);
     void formik.setValues(next);
   }
 
   return {
-    values: formik.values,
+    values,
     dirty: formik.dirty && !saved,
-    saving: formik.isSubmitting,
-    saved,
-    failure: blocked ? t('checkFields') : failure,
-    change: values => edit(current => ({ ...current, ...values })),
+    saving,
+    failure: tried && !parsed.success ? t('checkFields') : failure,
+    change: changed => edit(current => ({ ...current, ...changed })),
     finishWith: attempt,
     field: name => ({
-      value: formik.values[name],
+      value: values[name],
       onChange: value => edit(current => ({ ...current, [name]: value })),
-      stop: stop.name === name ? stop : undefined,
+      stop: stop?.name === name ? stop : undefined,
       // Passing through an empty field is no mistake yet.
       onBlur: () => {
-        void formik.setFieldTouched(name, formik.values[name] !== '');
+        void formik.setFieldTouched(name, values[name] !== '');
       },
       error:
         refused?.name === name
@@ -133,15 +138,12 @@ export function useForm<Values extends object, Schema extends z.ZodType>({
             : undefined,
     }),
     submit() {
-      if (submitting.current) {
-        return;
+      if (parsed.success) {
+        void attempt(() => onSave(parsed.data, values));
+      } else {
+        setTried(true);
+        setStop({ name: Object.keys(opening).find(name => errors[name]) });
       }
-      submitting.current = true;
-      setFailure(null);
-      setStop({ name: Object.keys(opening).find(name => errors[name]) });
-      void formik.submitForm().finally(() => {
-        submitting.current = false;
-      });
     },
   };
 }

@@ -13,6 +13,7 @@ import type { StackParams } from '../config/routes';
 import { actionFor } from '../hooks/useOpen';
 import { colors } from '../styles/theme';
 import type { Handover } from './handover';
+import { linking } from './linking';
 import { preloadScreens, stackScreens } from './screens';
 import { styles } from './styles';
 import { Tabs } from './Tabs';
@@ -53,6 +54,7 @@ export function MainStack({ handover }: { handover: Handover }) {
     <NavigationContainer
       ref={container}
       theme={THEME}
+      linking={linking}
       documentTitle={{ enabled: false }}
       onReady={() =>
         handover.tapped && container.dispatch(actionFor(handover.tapped))

@@ -4,7 +4,7 @@ import { theme } from './theme.mts';
 const { colors, COLUMN_WIDTH, shadow } = theme;
 
 // `contain` makes the body the frame of everything fixed, such as a dialog.
-// A tab or screen behind the current one is skipped, also by the Tab key, but
+// A screen behind the current one is skipped, also by the Tab key, but
 // keeps its layout: a list whose rows measure nothing would draw all of them.
 const css = `
 html{height:100%;background:${colors.rule};-webkit-text-size-adjust:100%}
@@ -12,8 +12,7 @@ body{height:100%;max-width:${COLUMN_WIDTH}px;margin:0 auto!important;contain:str
 #root{display:flex;height:100%}
 :focus-visible{outline:2px solid ${colors.ink};outline-offset:-2px}
 *{scrollbar-width:thin}
-[style*="z-index: -1"]>[aria-hidden=true]{content-visibility:hidden}
-[aria-hidden=true][style*="display: none"]{display:flex!important;content-visibility:hidden;pointer-events:none!important}
+[aria-hidden=true][style*="display: none"]{display:flex!important;content-visibility:hidden}
 .icon{flex:none;width:1em;height:1em;font-family:Icons;line-height:1}
 .icon::before{content:attr(data-glyph)}
 @media (prefers-reduced-motion:no-preference){.sweep{background-size:200%;animation:sweep 1.2s linear infinite}}

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FormStatus } from '../../hooks/useForm';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Page } from '../Page';
@@ -19,18 +17,10 @@ interface Props {
   testID?: string;
 }
 
-/** A screen that is one form. It goes back once the form is saved. */
+/** A screen that is one form, made by `usePageForm`. */
 export function FormPage({ form, saveLabel, children, ...page }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { dirty, saving, saved, failure, submit } = form;
-
-  useLeaveGuard(dirty);
-  useEffect(() => {
-    if (saved && navigation.canGoBack()) {
-      navigation.goBack();
-    }
-  }, [saved, navigation]);
+  const { saving, failure, submit } = form;
 
   return (
     <Page
@@ -42,7 +32,7 @@ export function FormPage({ form, saveLabel, children, ...page }: Props) {
           )}
           <Button
             label={saveLabel ?? t('save')}
-            busy={saving || saved}
+            busy={saving}
             onPress={submit}
             testID="save"
           />

@@ -5,15 +5,15 @@ import { holdingInputSchema, isTradable } from '@pit/core/schemas/holding';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { StackParams } from '../../config/routes';
-import { useForm } from '../../hooks/useForm';
-import { useOpenedRevision } from '../../hooks/useOpenedRevision';
+import { useAtOpening, useOpenedRevision } from '../../hooks/useAtOpening';
+import { usePageForm } from '../../hooks/usePageForm';
 import { useSymbolLookup, type Lookup } from '../../hooks/useSymbolLookup';
-import { useUnsaved } from '../../hooks/useUnsaved';
 import { useWrite } from '../../hooks/useWrite';
 import { newId } from '../../services/ids';
 import { useAppSelector } from '../../store/hooks';
 import { selectHolding } from '../../store/selectors/portfolio';
 import { selectToday } from '../../store/selectors/session';
+import { selectUnsaved } from '../../store/selectors/unsaved';
 import { currencyOf, inputFrom, valuesOf } from './values';
 
 export type HoldingFormParams = NonNullable<StackParams['HoldingForm']>;
@@ -32,11 +32,8 @@ export function useHoldingForm(params: HoldingFormParams, base: Currency) {
   const today = useAppSelector(selectToday);
   const [id] = useState(() => params.id ?? newId());
   const baseRevision = useOpenedRevision(id);
-  const unsaved = useUnsaved(id);
-  const current = useAppSelector(state => selectHolding(state, id));
-
-  // Both stay as the form found them, also once it has saved.
-  const [stored] = useState(current);
+  const unsaved = useAtOpening(state => selectUnsaved(state, id));
+  const stored = useAtOpening(state => selectHolding(state, id));
   const [initialValues] = useState(() =>
     valuesOf(
       !params.focus &&
@@ -61,7 +58,7 @@ export function useHoldingForm(params: HoldingFormParams, base: Currency) {
     params.focus !== 'size' && hasNoSource(answer);
   const currency = currencyOf(typed, lookup.quote, base);
 
-  const form = useForm({
+  const form = usePageForm({
     initialValues,
     schema:
       needsPrice(lookup) || params.focus === 'price'

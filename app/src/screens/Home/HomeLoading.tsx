@@ -40,6 +40,7 @@ export function HomeLoading({ offline, alerts, onOpen, onRefresh }: Props) {
           <>
             {offline && <OfflineBadge testID="offline-badge" />}
             <IconButton
+              testID="open-settings"
               variant="ink"
               icon="cog-outline"
               label={t('labels.settings')}

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Home, type HomePlace } from '../../components/Home';
 import { HomeCards } from '../../components/HomeCards';
 import { useOpen } from '../../hooks/useOpen';
@@ -21,6 +21,8 @@ export const HomeScreen = memo(({ frame, place }: Props) => {
   const stored =
     frame && (userId ?? frame.userId) === frame.userId ? frame.words : null;
   const words = useAppSelector(selectHomeWords) ?? stored;
+  // The three numbers are drawn first, and the cards follow.
+  const cardWords = useDeferredValue(words);
   const { refreshing, refresh } = useRefresh();
   const offline = useAppSelector(selectOffline);
   const alerts = useAlerts();
@@ -31,7 +33,7 @@ export const HomeScreen = memo(({ frame, place }: Props) => {
   const shared = { ...actions, words, place };
   return (
     <Home {...shared} offline={offline} refreshing={refreshing}>
-      <HomeCards {...shared} alerts={alerts} />
+      <HomeCards {...shared} words={cardWords ?? words} alerts={alerts} />
     </Home>
   );
 });

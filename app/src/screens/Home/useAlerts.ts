@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Caveat } from '../../i18n/homeWords';
 import { useAppSelector } from '../../store/hooks';
@@ -8,17 +9,24 @@ import { selectNotSaved } from '../../store/selectors/unsaved';
 export function useAlerts(): Caveat[] {
   const { t } = useTranslation('home');
   const count = useAppSelector(state => selectNotSaved(state).length);
-  const alerts: Caveat[] = [];
-  if (useAppSelector(selectStorageFailed)) {
-    alerts.push({ key: 'storage', tone: 'danger', text: t('alerts.storage') });
-  }
-  if (count > 0) {
-    alerts.push({
-      key: 'unsaved',
-      tone: 'danger',
-      text: t('alerts.unsaved', { count }),
-      fix: { label: t('alerts.review'), to: { screen: 'UnsavedChanges' } },
-    });
-  }
-  return alerts;
+  const full = useAppSelector(selectStorageFailed);
+  return useMemo(() => {
+    const alerts: Caveat[] = [];
+    if (full) {
+      alerts.push({
+        key: 'storage',
+        tone: 'danger',
+        text: t('alerts.storage'),
+      });
+    }
+    if (count > 0) {
+      alerts.push({
+        key: 'unsaved',
+        tone: 'danger',
+        text: t('alerts.unsaved', { count }),
+        fix: { label: t('alerts.review'), to: { screen: 'UnsavedChanges' } },
+      });
+    }
+    return alerts;
+  }, [t, count, full]);
 }

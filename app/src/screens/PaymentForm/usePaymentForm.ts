@@ -2,14 +2,13 @@ import type { Currency } from '@pit/core/money/currencies';
 import { paymentInputSchema } from '@pit/core/schemas/payment';
 import { useState } from 'react';
 import type { StackParams } from '../../config/routes';
-import { useForm } from '../../hooks/useForm';
-import { useOpenedRevision } from '../../hooks/useOpenedRevision';
-import { useUnsaved } from '../../hooks/useUnsaved';
+import { useAtOpening, useOpenedRevision } from '../../hooks/useAtOpening';
+import { usePageForm } from '../../hooks/usePageForm';
 import { useWrite } from '../../hooks/useWrite';
 import { newId } from '../../services/ids';
-import { useAppSelector } from '../../store/hooks';
 import { selectPortfolio } from '../../store/selectors/portfolio';
 import { selectToday } from '../../store/selectors/session';
+import { selectUnsaved } from '../../store/selectors/unsaved';
 import {
   inputFrom,
   rescoped,
@@ -22,10 +21,9 @@ export type PaymentFormParams = NonNullable<StackParams['PaymentForm']>;
 
 /** The records behind the form, as they were when it opened. */
 function useOpening(id: string, holdingId: string | undefined, base: Currency) {
-  const { payments, series, holdings } = useAppSelector(selectPortfolio);
-  const today = useAppSelector(selectToday);
-  const unsaved = useUnsaved(id);
-  const [opening] = useState(() => {
+  return useAtOpening(state => {
+    const { payments, series, holdings } = selectPortfolio(state);
+    const unsaved = selectUnsaved(state, id);
     const payment = payments.find(paid => paid.id === id && !paid.deletedAt);
     const seriesId = payment?.seriesId ?? id;
     const entry = series.find(one => one.id === seriesId && !one.deletedAt);
@@ -41,7 +39,7 @@ function useOpening(id: string, holdingId: string | undefined, base: Currency) {
       holdingId,
       amount: '',
       currency: holding?.currency ?? base,
-      payDate: today,
+      payDate: selectToday(state),
       recurring: kind === 'rent',
     };
     const values = valuesOf(
@@ -50,7 +48,6 @@ function useOpening(id: string, holdingId: string | undefined, base: Currency) {
     );
     return { payment, entry, values };
   });
-  return opening;
 }
 
 export function usePaymentForm(params: PaymentFormParams, base: Currency) {
@@ -63,7 +60,7 @@ export function usePaymentForm(params: PaymentFormParams, base: Currency) {
     series: { id: seriesId, baseRevision: useOpenedRevision(seriesId) },
   };
 
-  const form = useForm({
+  const form = usePageForm({
     initialValues: values,
     schema: paymentInputSchema,
     toInput: inputFrom,

@@ -6,8 +6,8 @@ import { FieldGroup } from '../../components/FieldGroup';
 import { FormPage } from '../../components/FormPage';
 import { Label } from '../../components/Label';
 import { LoadingPage } from '../../components/LoadingPage';
-import { useForm } from '../../hooks/useForm';
-import { useOpenedRevision } from '../../hooks/useOpenedRevision';
+import { useAtOpening, useOpenedRevision } from '../../hooks/useAtOpening';
+import { usePageForm } from '../../hooks/usePageForm';
 import { useWrite } from '../../hooks/useWrite';
 import { amountText, typedAmount } from '../../i18n/typedAmount';
 import { useAppSelector } from '../../store/hooks';
@@ -15,10 +15,10 @@ import { selectLoaded, selectSettings } from '../../store/selectors/portfolio';
 
 function SpendingForm() {
   const { t } = useTranslation('settings');
-  const settings = useAppSelector(selectSettings);
+  const settings = useAtOpening(selectSettings);
   const baseRevision = useOpenedRevision('settings');
   const { save } = useWrite();
-  const form = useForm({
+  const form = usePageForm({
     initialValues: {
       monthlySpending: amountText(settings.monthlySpending),
       spendingCurrency: settings.spendingCurrency ?? settings.baseCurrency,
