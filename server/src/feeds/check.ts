@@ -58,6 +58,11 @@ function problemsOf(reading: Reading): string[] {
   ]);
   return [
     ...(reading.unknown ? ['The source does not know what was asked.'] : []),
+    ...(reading.currencyAssumed && currencies.size > 0
+      ? [
+          'The reply does not tell the currency: its amounts are used only for a symbol that another source has quoted in it.',
+        ]
+      : []),
     ...reading.faults.map(
       ({ kind, symbol, problem }) =>
         `A row of ${kind}${symbol ? ` for ${symbol}` : ''} is unusable: ${problem}.`,

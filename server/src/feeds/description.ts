@@ -63,6 +63,8 @@ export const descriptionSchema = z.strictObject({
     .string()
     .regex(/^[A-Z]{2}[A-Za-z]$/, 'must be a code such as "USD" or "GBX"')
     .optional(),
+  /** True for a reply that does not tell whether `currency` is right. */
+  currencyAssumed: expression.optional(),
   currencies: z.array(field.currency).min(1).optional(),
   scale: field.positive.optional(),
   timeZone: field.timeZone.optional(),

@@ -1,4 +1,4 @@
-import { isCurrency } from '@pit/core/money/currencies';
+import { isCurrency, type Currency } from '@pit/core/money/currencies';
 import { Dec } from '@pit/core/money/decimal';
 import type { DividendEvent, Market, Split } from '@pit/core/schemas/market';
 import { daysBetween } from '@pit/core/time/calendar';
@@ -79,6 +79,7 @@ export async function fetchEvents(
   market: Market,
   symbol: string,
   from: string,
+  quotedIn: Currency | undefined,
 ): Promise<EventAnswers> {
   const today = asker.clock().toISOString().slice(0, 10);
   const readings = new Map<Client, Reading | FeedFailure>();
@@ -101,13 +102,17 @@ export async function fetchEvents(
       const match = matcherFor(market, [spelled]);
       const isOurs = (row: { symbol: string | null }) =>
         match(row.symbol).length > 0;
+      const isUnsure = ({ currencyAssumed, dividends }: Reading) =>
+        kind === 'dividends' &&
+        currencyAssumed &&
+        dividends.some(row => isOurs(row) && row.currency !== quotedIn);
       // Skipping an unreadable row would pass for the event's withdrawal.
       if (
         reading instanceof FeedFailure ||
         reading.faults.some(fault => fault.kind === kind && isOurs(fault))
       ) {
         outcome = 'failed';
-      } else if (!reading.unknown) {
+      } else if (!reading.unknown && !isUnsure(reading)) {
         const rows = reading[kind].filter(isOurs) as Rows[Kind];
         return { source: client.source, rows };
       }

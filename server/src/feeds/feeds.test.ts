@@ -111,6 +111,46 @@ test('phones learn of a change of sources, once', async () => {
   expect((await user.get(`/sync?cursor=${cursor}`)).cursor).toBe(cursor);
 });
 
+test('a source that names no fund serves only those known to be in yuan', async () => {
+  const names = { '000001': '样本混合', '000002': '样本(QDII)美元' };
+  const Datas = Object.entries(names).map(([FCODE, SHORTNAME]) => ({
+    FCODE,
+    SHORTNAME,
+    NAV: '1.5',
+    NAVCHGRT: '0.1',
+    PDATE: '2026-02-26',
+  }));
+  const payout = { FSRQ: '2026-01-05', FHFCZ: '0.02', FHFCBZ: '0' };
+  await serve(
+    {
+      batch: { ErrCode: 0, Datas },
+      history: code => ({
+        ErrCode: 0,
+        Data: {
+          SYType: code === '000003' ? '每万份收益' : null,
+          LSJZList: [{ FSRQ: '2026-02-27', DWJZ: '1.6' }],
+        },
+      }),
+      payouts: { ErrCode: 0, Datas: { FHINFO: [payout] } },
+    },
+    { layout: 'fund-batch-json', url: 'batch/{symbols}' },
+    { layout: 'fund-history-json', url: 'history/{symbol}' },
+    { layout: 'fund-payouts-json', url: 'payouts/{symbol}' },
+  );
+  const market = await marketOf(
+    ...['000001', '000002', '000003'].map(code =>
+      stock(code, '1', { type: 'fund', market: 'CNFUND' }),
+    ),
+  );
+  const [yuan, dollars] = (await market()).instruments;
+  expect(yuan.dividends).toMatchObject([{ amount: '0.02', currency: 'CNY' }]);
+  expect(dollars).toMatchObject({ dividends: [], noDividendSource: true });
+  expect(await pricesIn(market)).toEqual(['1.5', true, '1']);
+  bodies.batch = { ErrCode: 0, Datas: [] };
+  nextDay();
+  expect(await pricesIn(market)).toEqual(['1.6', true, '1']);
+});
+
 test('a later source is asked for what the earlier lacks, in its own spelling', async () => {
   await serve(
     { first: quoteList('0001.HK', 1), second: rest => quoteList(rest, 2) },

@@ -1,4 +1,4 @@
-import { isCurrency } from '@pit/core/money/currencies';
+import { isCurrency, type Currency } from '@pit/core/money/currencies';
 import type { Market, Quote } from '@pit/core/schemas/market';
 import { clientsFor, type Asker, type Client } from './client';
 import { FeedFailure } from './failure';
@@ -8,11 +8,19 @@ import { believableTime, isBelievable } from './times';
 /** `unknown` needs an answer from every source; else it is `failed`. */
 export type QuoteAnswer = Quote | 'unknown' | 'failed';
 
+/** What earlier answers have told of a symbol. */
+export interface Known {
+  /** A quote from before this time is passed over. */
+  asOf?: string;
+  currency?: Currency;
+}
+
 async function askBatch(
   asker: Asker,
   client: Client,
   market: Market,
   batch: Spelled[],
+  known: ReadonlyMap<string, Known>,
   answers: Map<string, QuoteAnswer>,
 ): Promise<void> {
   const symbols = batch.map(({ spelling }) => spelling);
@@ -21,8 +29,15 @@ async function askBatch(
     if (reading.reason === 'bad_request' && batch.length > 1) {
       // One odd symbol must not cost the others their prices.
       const half = Math.ceil(batch.length / 2);
-      await askBatch(asker, client, market, batch.slice(0, half), answers);
-      await askBatch(asker, client, market, batch.slice(half), answers);
+      await askBatch(
+        asker,
+        client,
+        market,
+        batch.slice(0, half),
+        known,
+        answers,
+      );
+      await askBatch(asker, client, market, batch.slice(half), known, answers);
     } else {
       batch.forEach(({ symbol }) => answers.set(symbol, 'failed'));
     }
@@ -41,7 +56,9 @@ async function askBatch(
     for (const symbol of match(written)) {
       const earlier = answers.get(symbol);
       const isNewest = typeof earlier !== 'object' || earlier.asOf < asOf;
-      if (isCurrency(currency) && isNewest) {
+      const isSure =
+        !reading.currencyAssumed || currency === known.get(symbol)?.currency;
+      if (isCurrency(currency) && isNewest && isSure) {
         const fetchedAt = now.toISOString();
         answers.set(symbol, { price, currency, asOf, fetchedAt });
       }
@@ -49,16 +66,13 @@ async function askBatch(
   }
 }
 
-/**
- * Asks the market's sources in turn for what the earlier ones lacked. A quote
- * from before the time in `notBefore` is passed over.
- */
+/** Asks the market's sources in turn for what the earlier ones lacked. */
 export async function fetchQuotes(
   asker: Asker,
   market: Market,
-  notBefore: ReadonlyMap<string, string | undefined>,
+  known: ReadonlyMap<string, Known>,
 ): Promise<Map<string, QuoteAnswer>> {
-  let open = [...notBefore.keys()];
+  let open = [...known.keys()];
   const answers = new Map<string, QuoteAnswer>(
     open.map(symbol => [symbol, 'unknown']),
   );
@@ -73,11 +87,13 @@ export async function fetchQuotes(
       (_, index) => spelled.slice(index * size, (index + 1) * size),
     );
     await Promise.all(
-      batches.map(batch => askBatch(asker, client, market, batch, answers)),
+      batches.map(batch =>
+        askBatch(asker, client, market, batch, known, answers),
+      ),
     );
     for (const symbol of open) {
       const answer = answers.get(symbol);
-      const oldest = notBefore.get(symbol) ?? '';
+      const oldest = known.get(symbol)?.asOf ?? '';
       if (
         typeof answer === 'object' &&
         answer.asOf < oldest &&

@@ -24,6 +24,8 @@ export interface Reply {
 export interface Reading extends Rows {
   /** The source says that it does not know what was asked. */
   unknown: boolean;
+  /** Its amounts serve only where another source has given their currency. */
+  currencyAssumed: boolean;
   /** Symbols that the reply lists with no price. */
   unpriced: (string | null)[];
   /** Rows that could not be read. */
@@ -92,7 +94,9 @@ export async function readReply(
   reply: Reply,
 ): Promise<Reading> {
   const document = parse(source, reply);
-  const run = (name: Kind | 'unknown' | 'error' | 'valid') =>
+  const run = (
+    name: Kind | 'unknown' | 'error' | 'valid' | 'currencyAssumed',
+  ) =>
     evaluate(name, source[name], document, {
       status: reply.status,
       market: question.market,
@@ -102,6 +106,7 @@ export async function readReply(
     });
   const reading: Reading = {
     unknown: (await run('unknown')) === true,
+    currencyAssumed: false,
     quotes: [],
     rates: [],
     dividends: [],
@@ -127,6 +132,7 @@ export async function readReply(
       'The reply has another shape: the test "valid" is not true.',
     );
   }
+  reading.currencyAssumed = (await run('currencyAssumed')) === true;
   const schemas = rowSchemasFor(source, question);
   for (const kind of source.kinds) {
     addRows(reading, kind, await run(kind), schemas);

@@ -12,7 +12,7 @@ const failedCode = `ErrCode != '0' ? (ErrMsg ? ErrMsg : true)`;
 
 /** A share class whose NAV is not in yuan, which only its name tells. */
 const isForeign = (name: string) =>
-  `($contains(${name}, /美元(?!债)|美[钞汇]|港[币元]/) and $not($contains(${name}, '人民币')))`;
+  `($contains(${name}, /美元(?!债)|[美现][钞汇]|港[币元]/) and $not($contains(${name}, '人民币')))`;
 
 export const fundBatch: Layout = [
   {
@@ -36,6 +36,8 @@ export const fundHistory: Layout = [
     ...fund,
     error: failedCode,
     valid: `$type(Data.LSJZList) = 'array'`,
+    // The reply names no fund, and only money-market funds are all in yuan.
+    currencyAssumed: `$not(Data.SYType = '每万份收益')`,
     quotes: `(Data.LSJZList[DWJZ])[0].{
       'price': $$.Data.SYType = '每万份收益' ? '1' :
         $$.Data.SYType ? null : DWJZ,
@@ -67,6 +69,7 @@ export const fundPayouts: Layout = [
     error: failedCode,
     // A fund that has never paid or split has no lists.
     valid: `ErrCode = '0' and (Datas = null or $type(Datas.FHINFO) = 'array')`,
+    currencyAssumed: 'true',
     // FHFCZ is the cash paid on one unit, or the units that one becomes.
     dividends: `Datas.FHINFO[FHFCBZ = '0'].{
       'exDate': FSRQ,

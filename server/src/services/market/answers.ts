@@ -5,7 +5,7 @@ import { addDays, daysBetween } from '@pit/core/time/calendar';
 import type { EventAnswer, EventAnswers } from '../../feeds/events';
 import type { QuoteAnswer } from '../../feeds/quotes';
 import type { Stored } from './instruments';
-import { attemptAfter, dayOf, type Want } from './schedule';
+import { attemptAfter, dayOf, type Schedule, type Want } from './schedule';
 
 /** For this long, a source may still withdraw a split, or move it this far. */
 const SPLIT_SETTLES_DAYS = 14;
@@ -56,6 +56,9 @@ function quoteAfter(record: Instrument, quote: Quote): Quote {
   return isMisdated ? { ...last, fetchedAt: quote.fetchedAt } : quote;
 }
 
+export const currencyAfter = (schedule: Schedule, answer?: QuoteAnswer) =>
+  typeof answer === 'object' ? answer.currency : schedule.currency;
+
 export function withQuote(
   { record, schedule }: Stored,
   answer: QuoteAnswer,
@@ -69,7 +72,11 @@ export function withQuote(
         typeof answer === 'object' ? quoteAfter(record, answer) : record.quote,
       unknown: failed ? record.unknown : answer === 'unknown',
     },
-    schedule: { ...schedule, quote: attemptAfter(schedule.quote, failed, now) },
+    schedule: {
+      ...schedule,
+      quote: attemptAfter(schedule.quote, failed, now),
+      currency: currencyAfter(schedule, answer),
+    },
   };
 }
 

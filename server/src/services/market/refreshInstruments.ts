@@ -3,6 +3,7 @@ import { fetchEvents } from '../../feeds/events';
 import { fetchQuotes, type QuoteAnswer } from '../../feeds/quotes';
 import type { Context } from '../context';
 import {
+  currencyAfter,
   isJump,
   neverFetched,
   withDividendSource,
@@ -40,6 +41,7 @@ async function withEventsFetched(
     want.market,
     want.symbol,
     from,
+    currencyAfter(before.schedule, quote),
   );
   const now = context.clock();
   const after = withEvents(before, events, from, now);
@@ -65,7 +67,10 @@ async function refreshMarket(
     new Map(
       tasks
         .filter(task => task.due.quote)
-        .map(({ before: { record } }) => [record.symbol, record.quote?.asOf]),
+        .map(({ before: { record, schedule } }) => [
+          record.symbol,
+          { asOf: record.quote?.asOf, currency: schedule.currency },
+        ]),
     ),
   );
   const hasEvents = context.feeds.eventMarkets.includes(market);

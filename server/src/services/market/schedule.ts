@@ -1,3 +1,4 @@
+import type { Currency } from '@pit/core/money/currencies';
 import type { Market } from '@pit/core/schemas/market';
 import { addDays, addMonths } from '@pit/core/time/calendar';
 import { backoffMs } from '../../feeds/failure';
@@ -22,6 +23,8 @@ export interface Schedule {
   /** The last answer for events: when it came and how far back it went. */
   answered?: { on: string; from: string };
   eventsChangedAt?: string;
+  /** That of the last quote, if it is known that no source just assumed it. */
+  currency?: Currency;
 }
 
 /** An instrument that someone needs. */
