@@ -37,6 +37,20 @@ describe('interest', () => {
     expect(account.paidLines).toEqual(['2026-02-01 30.00', '2026-06-01 30.00']);
   });
 
+  it.each([
+    ['renewed', '2025-06-15', 3],
+    ['mistyped', '2024-06-15', 10],
+  ])('tells a deposit added after maturity as %s', (_, maturity, count) => {
+    const account = new TestAccount('2026-01-06');
+    const held = { heldSince: '2025-03-15' };
+    const { id } = account.put(depositOf('12000', '3', { ...held, maturity }));
+    account.put(
+      depositOf('12000', '3', { ...held, maturity: '2027-01-06' }),
+      id,
+    );
+    expect(account.payments).toHaveLength(count);
+  });
+
   it('is kept, and stops, while a deposit is cash', () => {
     const { account, id } = depositor();
     account.on('2026-02-10').put(amountOf('12000'), id);

@@ -54,8 +54,9 @@ export function termsAfter(
   if (!last) {
     return withTerms([idle(openedOn(previous))], typed(changedOn));
   }
+  // A maturity before the deposit opened was mistyped, and is being mended.
   const renewed =
-    previous.addedOn <= maturity &&
+    openedOn(previous) <= maturity &&
     maturity < changedOn &&
     (input.maturity ?? changedOn) >= changedOn;
   return withTerms(
