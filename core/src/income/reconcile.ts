@@ -54,7 +54,8 @@ function reconcile(
       const id = payment?.id ?? idOfCause(cause);
       if (!usersOwn.has(id)) {
         const stamp = stampAfter(payment, id, at);
-        changes.push({ ...stamp, ...booking, edited: false });
+        // A leading spread would give each record a shape of its own in V8.
+        changes.push(Object.assign({}, stamp, booking, { edited: false }));
       }
     }
   }
