@@ -5,12 +5,21 @@ export const LIMITS = {
   freeTradables: 15,
   holdings: 5000,
   payments: 100_000,
+  /** Recurring entries, whether or not they have started. */
+  series: 5000,
   uploadBytes: 10 * MEGABYTE,
   restoreBytes: 100 * MEGABYTE,
   audioSeconds: 60,
   questionCharacters: 1000,
   nameCharacters: 120,
 } as const;
+
+/** The records that an account has a limit on, and what a user calls them. */
+export const COUNTED_RECORDS = [
+  ['holdings', 'holdings'],
+  ['payments', 'payments'],
+  ['series', 'recurring entries'],
+] as const;
 
 /** Uses a month, by tier. */
 export const QUOTAS = {

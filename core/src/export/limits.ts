@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { COUNTED_RECORDS, LIMITS } from '../limits';
 import { isLive } from '../records';
 import { Refusal } from '../refusal';
 import type { Tier } from '../schemas/account';
@@ -20,13 +20,17 @@ export function checkRestoreLimits(
       { count, limit: LIMITS.freeTradables },
     );
   }
-  for (const name of ['holdings', 'payments'] as const) {
-    const live = [...target[name], ...changes[name]].filter(isLive);
-    const liveIds = new Set(live.map(record => record.id));
-    if (liveIds.size > LIMITS[name]) {
+  for (const [name, words] of COUNTED_RECORDS) {
+    const [own = [], restored = []] = [target, changes].map(side =>
+      [...side[name]].filter(isLive).map(record => record.id),
+    );
+    const total = new Set([...own, ...restored]).size;
+    // An account that is past this limit can still get its own export back.
+    const kept = name === 'series' ? Math.max(own.length, restored.length) : 0;
+    if (total > Math.max(LIMITS[name], kept)) {
       throw new Refusal(
         'too_large',
-        `This restore would make ${liveIds.size} ${name}, and an account holds ${LIMITS[name]}. Nothing was restored.`,
+        `This restore would make ${total} ${words}, and an account holds ${LIMITS[name]}. Nothing was restored.`,
       );
     }
   }

@@ -262,4 +262,26 @@ describe('the limits', () => {
       ),
     ).toThrow('5001 holdings');
   });
+
+  it('refuse a 5,001st recurring entry, unless the file alone has as many', () => {
+    const own = after(
+      EMPTY_LEDGER,
+      day(1),
+      putRent(1, { payDate: '2030-01-01' }),
+    );
+    const series = Array.from({ length: 5001 }, (_, at) => ({
+      ...own.series[0],
+      id: idNumber(100 + at),
+    }));
+    const file = { ...EMPTY_LEDGER, series };
+    const into = account => () =>
+      checkRestoreLimits(
+        targetOf(account),
+        merge(file, account),
+        previewFor(file, account),
+        'pro',
+      );
+    expect(into(EMPTY_LEDGER)).not.toThrow();
+    expect(into(own)).toThrow('5002 recurring entries');
+  });
 });

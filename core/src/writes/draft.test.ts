@@ -87,13 +87,39 @@ describe('limits', () => {
       { payments: LIMITS.payments - 1000 },
       { op: 'putPayment', input: rentOf('1', '1900-01-01') },
     ],
+    [
+      { series: LIMITS.series },
+      { op: 'putPayment', input: rentOf('1', '2030-01-01') },
+    ],
   ])('refuse a write past %o and change nothing', (used, write) => {
-    const counts = { holdings: 0, tradables: 0, payments: 0, ...used };
+    const counts = {
+      holdings: 0,
+      tradables: 0,
+      payments: 0,
+      series: 0,
+      ...used,
+    };
     const draft = openDraft(emptyPortfolio(), { tier: 'pro', counts });
     expect(() =>
       draft.apply({ ...write, id: idNumber(1) }, noonOf('2026-06-15')),
     ).toThrow(refusal('too_large'));
     expect(draft.changes()).toEqual({ holdings: [], payments: [], series: [] });
+  });
+
+  it('let an account that is past the limit edit and delete its entries', () => {
+    const account = new TestAccount('2026-06-15');
+    const id = account.pay(rentOf('1', '2030-01-01'));
+    const counts = { holdings: 0, tradables: 0, payments: 0, series: 9000 };
+    const draft = openDraft(account.portfolio, { tier: 'pro', counts });
+    const input = rentOf('2', '2030-01-01');
+    draft.apply({ op: 'putPayment', id, input }, account.now);
+    draft.apply({ op: 'deletePayment', id }, account.now);
+    expect(draft.changes().series).toMatchObject([
+      { amount: '2', revision: 3 },
+    ]);
+    expect(() =>
+      draft.apply({ op: 'putPayment', id: idNumber(9), input }, account.now),
+    ).toThrow('An account can have at most 5,000 recurring entries.');
   });
 });
 

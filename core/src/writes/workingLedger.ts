@@ -1,6 +1,6 @@
 import { byId } from '../collections';
 import { countTradables } from '../holdings/freeLimit';
-import { LIMITS } from '../limits';
+import { COUNTED_RECORDS, LIMITS } from '../limits';
 import type { Ledger, LedgerChanges } from '../portfolio';
 import { isLive } from '../records';
 import { Refusal } from '../refusal';
@@ -14,6 +14,7 @@ export interface LedgerCounts {
   holdings: number;
   tradables: number;
   payments: number;
+  series: number;
 }
 
 interface Row {
@@ -58,6 +59,11 @@ class Table<Item extends Row> {
     return items.flatMap(({ id }) => this.rows.get(id) ?? []);
   }
 
+  /** How many more live records there are once these are stored. */
+  growthWith(items: readonly Item[]): number {
+    return countLive(items) - countLive(this.before(items));
+  }
+
   put(item: Item) {
     this.rows.set(item.id, item);
     this.changed.set(item.id, item);
@@ -97,6 +103,7 @@ export class WorkingLedger {
       holdings: countLive(ledger.holdings),
       tradables: countTradables(ledger.holdings),
       payments: countLive(ledger.payments),
+      series: countLive(ledger.series),
     };
   }
 
@@ -116,10 +123,11 @@ export class WorkingLedger {
     }
     const held = this.holdings.before(holdings);
     const counts = {
-      holdings: this.counts.holdings + countLive(holdings) - countLive(held),
+      holdings: this.counts.holdings + this.holdings.growthWith(holdings),
       tradables:
         this.counts.tradables + countTradables(holdings) - countTradables(held),
       payments: this.paymentCountWith(payments),
+      series: this.counts.series + this.series.growthWith(series),
     };
     this.refuseGrowth(counts);
     this.counts = counts;
@@ -142,8 +150,7 @@ export class WorkingLedger {
   }
 
   private paymentCountWith(payments: readonly Payment[]): number {
-    const before = this.payments.before(payments);
-    return this.counts.payments + countLive(payments) - countLive(before);
+    return this.counts.payments + this.payments.growthWith(payments);
   }
 
   private refuseGrowth(counts: LedgerCounts) {
@@ -155,10 +162,10 @@ export class WorkingLedger {
         `The free plan holds ${LIMITS.freeTradables} stocks, funds and coins. Upgrade to add more.`,
       );
     }
-    for (const name of ['holdings', 'payments'] as const) {
+    for (const [name, words] of COUNTED_RECORDS) {
       if (passes(name, LIMITS[name])) {
         const limit = LIMITS[name].toLocaleString('en-US');
-        const message = `An account can have at most ${limit} ${name}.`;
+        const message = `An account can have at most ${limit} ${words}.`;
         throw new Refusal('too_large', message);
       }
     }

@@ -9,12 +9,14 @@ import { accountOf, storeChanges, withUser } from './users';
 
 async function countsOf({ db }: Context, userId: string) {
   const [counts] = await db.query<
-    Record<'holdings' | 'tradables' | 'payments', number>
+    Record<'holdings' | 'tradables' | 'payments' | 'series', number>
   >(
     `SELECT count(*)::integer AS holdings,
        count(*) FILTER (WHERE type = ANY($2))::integer AS tradables,
        (SELECT count(*)::integer FROM payments
-        WHERE user_id = $1 AND deleted_at IS NULL) AS payments
+        WHERE user_id = $1 AND deleted_at IS NULL) AS payments,
+       (SELECT count(*)::integer FROM series
+        WHERE user_id = $1 AND deleted_at IS NULL) AS series
      FROM holdings WHERE user_id = $1 AND deleted_at IS NULL`,
     [userId, TRADABLE_TYPES],
   );

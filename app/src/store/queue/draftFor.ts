@@ -47,6 +47,7 @@ export function draftFor(
     holdings: countLive(portfolio.holdings),
     tradables: countTradables(portfolio.holdings),
     payments: countLive(portfolio.payments),
+    series: countLive(portfolio.series),
   };
   return openDraft({ ...portfolio, payments }, { tier, counts });
 }
