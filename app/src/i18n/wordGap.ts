@@ -23,7 +23,7 @@ const TREATMENTS: Record<GapKind, [Caveat['tone'], Fix]> = {
   no_dividend_source: ['info', 'addIncome'],
   stale_dividends: ['warning', 'refresh'],
   estimated: ['info', null],
-  matured: ['info', 'open'],
+  matured: ['warning', 'open'],
   ledger_full: ['info', null],
 };
 

@@ -1,6 +1,9 @@
 export const breakdowns = {
   rounding: 'Rounding',
-  roundingDetail: 'Each line is rounded on its own',
+  roundingDetail: {
+    holdings: 'Each holding is rounded on its own',
+    sources: 'Each source is rounded on its own',
+  },
   netWorth: {
     title: 'Net worth',
     total: 'Everything you own, in {{currency}}',

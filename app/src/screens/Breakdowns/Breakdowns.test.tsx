@@ -1,5 +1,7 @@
+import { addDays } from '@pit/core/time/calendar';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderWithStore } from '../../../test/renderWithStore';
+import { clock } from '../../services/clock';
 import { newId } from '../../services/ids';
 import { CoverageScreen, IncomeScreen, NetWorthScreen } from '.';
 
@@ -52,6 +54,31 @@ test('net worth lists its parts, and what is left out with the fix', async () =>
   expect(mockOpen).toHaveBeenLastCalledWith({
     screen: 'HoldingForm',
     params: { id: unpriced.id, focus: 'price' },
+  });
+});
+
+test('income names a matured deposit, and the cent lost to rounding', async () => {
+  const savings = more =>
+    write('putHolding', {
+      type: 'deposit',
+      name: 'Savings',
+      manualValue: '1000',
+      rate: '1',
+      ...more,
+    });
+  const maturity = addDays(clock().toISOString().slice(0, 10), -5);
+  const matured = savings({ maturity });
+  await renderWithStore(<IncomeScreen />, {
+    writes: [savings(), savings(), matured],
+  });
+  expect(total()).toHaveTextContent('€1.67');
+  expect(screen.getAllByText('€0.83')).toHaveLength(2);
+  expect(screen.getByText('+€0.01')).toBeTruthy();
+  expect(screen.getByText(/^Savings matured on /)).toBeTruthy();
+  fireEvent.press(screen.getByText('Open'));
+  expect(mockOpen).toHaveBeenLastCalledWith({
+    screen: 'HoldingDetail',
+    params: { id: matured.id },
   });
 });
 

@@ -42,7 +42,7 @@ export function CoverageBreakdown({ numbers }: { numbers: Numbers }) {
             : undefined,
           onPress: () => open({ screen: 'IncomeBreakdown' }),
         })),
-        ...roundingRows(breakdown.rounding, breakdown.currency),
+        ...roundingRows(breakdown, 'sources'),
       ],
     },
     {

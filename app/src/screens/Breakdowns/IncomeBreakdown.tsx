@@ -54,7 +54,7 @@ export function IncomeBreakdown({ numbers }: { numbers: Numbers }) {
         onPress: () => open(destinationOf(source)),
       })),
     })),
-    { rows: roundingRows(breakdown.rounding, breakdown.currency) },
+    { rows: roundingRows(breakdown, 'sources') },
   ];
 
   return (

@@ -61,7 +61,7 @@ export function NetWorthBreakdown({ numbers }: { numbers: Numbers }) {
   );
   const { currency, total, byType, byCurrency, byHolding, moves, gaps } =
     breakdown;
-  const rounding = roundingRows(breakdown.rounding, currency);
+  const rounding = roundingRows(breakdown, 'holdings');
   const gapByHolding = new Map(gaps.map(gap => [gap.holdingId, gap]));
   const figures = ({ amount, percent }: Slice<string>) => ({
     value: formatMoney(amount, currency),

@@ -5,14 +5,14 @@ import type { Section } from './BreakdownPage';
 
 /** The line that makes a list add up to its total, when one is needed. */
 export const roundingRows = (
-  rounding: string | null,
-  currency: Currency,
+  { rounding, currency }: { rounding: string | null; currency: Currency },
+  of: 'holdings' | 'sources',
 ): Section['rows'] =>
   rounding
     ? [
         () => ({
           title: i18n.t('breakdowns:rounding'),
-          detail: i18n.t('breakdowns:roundingDetail'),
+          detail: i18n.t(`breakdowns:roundingDetail.${of}`),
           value: formatMoney(rounding, currency, { signed: true }),
         }),
       ]
