@@ -109,19 +109,22 @@ const enteredAfter = (payments: readonly Payment[], today: string) =>
 
 /**
  * What is expected, by day and soonest first: dividends from today on, and the
- * rest after today. Monthly schedules are followed for `months`.
+ * rest after today. Of each monthly schedule, only the first `perSchedule`.
  */
 export function expectedByDay(
   { portfolio, today, recall }: Numbers,
-  months: number,
+  perSchedule: number,
   holdingId?: string,
 ): Expected[][] {
   const window = recall(windowOn, today);
-  const through = addMonths(today, months);
+  const through = addMonths(today, 12);
   const wanted = (id: string | null) => !holdingId || id === holdingId;
   const dividends = recall(dividendsByHolding, portfolio.payments, window);
   const all: Expected[] = [];
-  const schedule = (due: Booking) => all.push(scheduled(due, null));
+  const schedule = (bookings: readonly Booking[]) =>
+    bookings
+      .slice(0, perSchedule)
+      .forEach(due => all.push(scheduled(due, null)));
   for (const stored of portfolio.holdings) {
     if (wanted(stored.id) && !stored.mistake) {
       const instrument = instrumentOf(stored, portfolio.market);
@@ -135,13 +138,13 @@ export function expectedByDay(
         );
       }
       if (stored.terms.length > 0) {
-        recall(interestOf, stored, through, today).forEach(schedule);
+        schedule(recall(interestOf, stored, through, today));
       }
     }
   }
   for (const series of portfolio.series) {
     if (wanted(series.holdingId) && !series.deletedAt) {
-      recall(occurrencesOf, series, through, today).forEach(schedule);
+      schedule(recall(occurrencesOf, series, through, today));
     }
   }
   const entered = recall(enteredAfter, portfolio.payments, today).filter(

@@ -1,5 +1,6 @@
 import { byId } from '../collections';
-import { roundMoney } from '../money/decimal';
+import type { Currency } from '../money/currencies';
+import { roundMoney, type Dec } from '../money/decimal';
 import { baseOf, type Numbers } from '../numbers/numbers';
 import { expectedByDay, type Expected } from './expected';
 import { nameOf, shownValue } from './shown';
@@ -13,8 +14,8 @@ export interface UpcomingPayment extends Omit<Expected, 'amountOf'> {
 }
 
 /** Null when it rounds to nothing. */
-function amountDue({ amountOf, currency }: Expected): string | null {
-  const amount = roundMoney(amountOf(), currency);
+function amountDue(exact: Dec | string, currency: Currency): string | null {
+  const amount = roundMoney(exact, currency);
   return Number(amount) > 0 ? amount : null;
 }
 
@@ -26,16 +27,13 @@ export function upcomingPayments(
   const { portfolio, today, convert, recall } = numbers;
   const holdings = recall(byId, portfolio.holdings);
   const listed: UpcomingPayment[] = [];
-  // Each schedule pays monthly, so `limit` months hold all that can be listed.
-  const months = Math.min(12, limit + 1);
-  for (const day of expectedByDay(numbers, months, holdingId)) {
-    for (const expected of day) {
+  for (const day of expectedByDay(numbers, limit, holdingId)) {
+    for (const { amountOf, ...known } of day) {
       if (listed.length === limit) {
         return listed;
       }
-      const { amountOf: _, ...known } = expected;
       const { payDate, currency } = known;
-      const amount = payDate > today && amountDue(expected);
+      const amount = payDate > today && amountDue(amountOf(), currency);
       if (amount) {
         listed.push({
           ...known,
@@ -54,6 +52,8 @@ export function upcomingPayments(
 export const announcedDays = (numbers: Numbers): string[] =>
   expectedByDay(numbers, 0).flatMap(
     day =>
-      day.find(due => due.status === 'announced' && amountDue(due))?.payDate ??
-      [],
+      day.find(
+        ({ status, amountOf, currency }) =>
+          status === 'announced' && amountDue(amountOf(), currency),
+      )?.payDate ?? [],
   );

@@ -26,9 +26,12 @@ export const sameFigure = (
   right: string | null | undefined,
 ): boolean => (left && right ? new Dec(left).eq(right) : !left && !right);
 
-/** Rounds first, so that a tiny loss reads "0.00" and not "-0.00". */
-const fixed = (value: Decimal.Value, places: number): string =>
-  new Dec(value).toDecimalPlaces(places).toFixed(places);
+/** A loss is rounded first, so that a tiny one reads "0.00" and not "-0.00". */
+function fixed(value: Decimal.Value, places: number): string {
+  const exact = value instanceof Dec ? value : new Dec(value);
+  const shown = exact.isNegative() ? exact.toDecimalPlaces(places) : exact;
+  return shown.toFixed(places);
+}
 
 /** An amount as it is shown and booked. */
 export const roundMoney = (value: Decimal.Value, currency: Currency): string =>

@@ -1,11 +1,11 @@
 import { isLedgerFull } from '../income/bookings';
 import { hasMatured } from '../income/schedules';
-import { PRICE_MAX_AGE_MS } from '../limits';
 import type { Currency } from '../money/currencies';
 import { currenciesIn } from '../money/purse';
 import { isTradable, type Holding } from '../schemas/holding';
 import { addDays, earlierOf } from '../time/calendar';
 import type { Numbers, ValuedHolding } from './numbers';
+import { dividendsStaleBefore, stalenessAt } from './staleness';
 
 /** The first four leave something out of a total; the rest qualify one. */
 export type GapKind =
@@ -38,33 +38,17 @@ export interface Gap {
   date: string | null;
 }
 
-/** One refresh may be late without alarming anyone. */
-const STALE_AFTER_MS = 2 * PRICE_MAX_AGE_MS;
-/** Longer than any exchange's holiday. */
-const STALE_AFTER_DAYS = 12;
-/** Dividends are fetched daily, and a source may rest over a weekend. */
-const DIVIDENDS_STALE_AFTER_MS = 3 * 24 * 60 * 60 * 1000;
 /** How long the end of a deposit's interest is news. */
 const MATURED_FOR_DAYS = 30;
 
 const NET_WORTH: NumberName[] = ['netWorth'];
 const INCOME: NumberName[] = ['income', 'coverage'];
 
-const instantBefore = (now: Date, ms: number) =>
-  new Date(now.getTime() - ms).toISOString();
-
-function stalenessAt({ now, today }: Numbers) {
-  const fetchedBy = instantBefore(now, STALE_AFTER_MS);
-  const datedBy = addDays(today, -STALE_AFTER_DAYS);
-  return (asOf: string, fetchedAt: string) =>
-    asOf < datedBy || fetchedAt < fetchedBy;
-}
-
 /** Finds the gaps of one holding at a time. */
 export function holdingGapsIn(numbers: Numbers) {
   const { portfolio, now, today } = numbers;
   const isStale = stalenessAt(numbers);
-  const dividendsBy = instantBefore(now, DIVIDENDS_STALE_AFTER_MS);
+  const dividendsBy = dividendsStaleBefore(now);
   const maturedBy = addDays(today, -MATURED_FOR_DAYS);
   const estimated = new Set(
     numbers.income.filter(line => line.estimated).map(line => line.holdingId),
