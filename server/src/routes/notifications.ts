@@ -15,7 +15,7 @@ export const notificationsEndpoints = [
       reply: notificationsReplySchema,
     },
     async ({ context, caller }) => {
-      await settleReminders(context, caller.id);
+      await settleReminders(context, caller);
       return { notifications: await listReminders(context, caller.id) };
     },
   ),

@@ -1,8 +1,9 @@
 import { dueBookings } from '@pit/core/income/bookings';
 import type { Portfolio } from '@pit/core/portfolio';
 import type { Reminder } from '@pit/core/reminders/reminder';
+import { LRUCache } from 'lru-cache';
 import type { User } from '../db/models/accounts';
-import type { Context } from './context';
+import { perServer, type Context } from './context';
 import { loadNumbersInput, loadPortfolio } from './portfolio';
 import {
   dividendReminders,
@@ -12,6 +13,7 @@ import {
 } from './reminders';
 import type { Caller } from './sessions';
 import { dueSnapshots } from './snapshots';
+import { numbersVersionOf } from './summary';
 import { storeChanges, todayOf, withUser } from './users';
 
 const isSettled = (context: Context, user: User) =>
@@ -67,9 +69,24 @@ export async function withPaymentsBooked(
     : { ...caller, ...(await settle(context, caller.id)) };
 }
 
+/** The version of each user's numbers that their milestone was last held to. */
+const checkedOf = perServer(
+  () => new LRUCache<string, string>({ max: 10_000 }),
+);
+
 /** Also finds a milestone that only a new rate or price has brought. */
-export const settleReminders = (context: Context, userId: string) =>
-  withUser(context, userId, async user => {
+export async function settleReminders(
+  context: Context,
+  caller: Caller,
+): Promise<void> {
+  const checked = checkedOf(context);
+  if (
+    isSettled(context, caller) &&
+    checked.get(caller.id) === numbersVersionOf(context, caller)
+  ) {
+    return;
+  }
+  const settled = await withUser(context, caller.id, async user => {
     const reminders =
       isSettled(context, user) && hasMilestoneAhead(user)
         ? await raiseMilestone(
@@ -79,4 +96,7 @@ export const settleReminders = (context: Context, userId: string) =>
           )
         : await settleUser(context, user);
     await recordReminders(context, user, reminders);
+    return user;
   });
+  checked.set(caller.id, numbersVersionOf(context, { ...caller, ...settled }));
+}

@@ -13,11 +13,14 @@ interface Stored {
 
 const storeOf = perServer(() => new LRUCache<string, Stored>({ max: 500 }));
 
-/** The summary as JSON, stored until a write, a price or a new day outdates it. */
+/** Changes with whatever the numbers depend on: a write, a price or the day. */
+export const numbersVersionOf = (context: Context, caller: Caller): string =>
+  `${caller.seq} ${caller.marketVersion} ${todayOf(context, caller)}`;
+
+/** The summary as JSON, stored until its version is outdated. */
 export function summaryJson(context: Context, caller: Caller): Promise<Buffer> {
   const store = storeOf(context);
-  const today = todayOf(context, caller);
-  const version = `${caller.seq} ${caller.marketVersion} ${today}`;
+  const version = numbersVersionOf(context, caller);
   const stored = store.get(caller.id);
   if (stored?.version === version) {
     return stored.json;
