@@ -5,7 +5,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import { useDeleteHolding } from '../../components/DeleteHolding';
 import { ListRow } from '../../components/ListRow';
 import { SwipeRow } from '../../components/SwipeRow';
@@ -58,17 +57,6 @@ interface Props {
   divider: boolean;
 }
 
-/** A save makes every row anew, but changes what few of them show. */
-const showSame = (one: Props, other: Props) =>
-  shallowEqual(shownBy(one), shownBy(other));
-
-const shownBy = ({ row: { gap, ...row }, ...props }: Props) => ({
-  ...props,
-  ...row,
-  gap: gap?.kind,
-  gapDate: gap?.date,
-});
-
 export const HoldingLine = memo(({ row, base, divider }: Props) => {
   const { t } = useTranslation('holdings');
   const navigation = useNavigation();
@@ -111,4 +99,4 @@ export const HoldingLine = memo(({ row, base, divider }: Props) => {
       />
     </SwipeRow>
   );
-}, showSame);
+});
