@@ -24,7 +24,8 @@ export const styles = StyleSheet.create({
     marginTop: -space.xs,
     marginBottom: -space.sm,
   },
-  statusChip: { marginVertical: 7 },
+  // Level with the refresh time beside it, and close above it when that wraps.
+  statusChip: { alignSelf: 'flex-start', marginTop: 7, marginBottom: -7 },
   pair: { flexDirection: 'row', gap: space.md },
   stacked: { flexDirection: 'column' },
   half: { flex: 1 },

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../styles/theme';
 import { Gradient } from '../Gradient';
 import { IconButton } from '../IconButton';
-import { Label, PINNED_TEXT_SCALE } from '../Label';
+import { Label, PINNED_TEXT_SCALE, TextScaleLimit } from '../Label';
 import { SampleMark } from '../SampleMark';
 import { styles } from './styles';
 
@@ -81,7 +81,7 @@ export function Page({
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: space.md + bottom }]}>
-          {footer}
+          <TextScaleLimit value={PINNED_TEXT_SCALE}>{footer}</TextScaleLimit>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppSelector } from '../../store/hooks';
 import { selectOffline } from '../../store/selectors/session';
 import { BigAmount } from '../BigAmount';
 import { Label, PINNED_TEXT_SCALE, TextScaleLimit } from '../Label';
-import { Notice } from '../Notice';
+import { LoadingCard } from '../LoadingPage';
 import { OfflineBadge } from '../OfflineBadge';
 import { Shimmer } from '../Shimmer';
 import { TabHeader } from '../TabHeader';
@@ -27,7 +26,6 @@ interface Props {
 
 /** A tab with one figure in its header and a `CardList` below. */
 export function TabPage({ title, action, figure, children }: Props) {
-  const { t } = useTranslation('holdings');
   const offline = useAppSelector(selectOffline);
   return (
     <View style={styles.page}>
@@ -68,11 +66,7 @@ export function TabPage({ title, action, figure, children }: Props) {
         children
       ) : (
         <View style={styles.loading}>
-          {offline && (
-            <Notice icon="cloud-off-outline" text={t('neverLoaded')} />
-          )}
-          <Shimmer height={180} />
-          <Shimmer height={120} />
+          <LoadingCard />
         </View>
       )}
     </View>

@@ -18,5 +18,5 @@ export const styles = StyleSheet.create({
     maxWidth: '100%',
     marginBottom: -space.sm,
   },
-  loading: { gap: space.lg, padding: space.gutter },
+  loading: { padding: space.gutter },
 });
