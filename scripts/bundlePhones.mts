@@ -1,10 +1,11 @@
 // Makes the production bundle of each phone and compiles it with hermesc, which
 // is as far as a machine without the phone SDKs can go.
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import os from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 const app = path.join(import.meta.dirname, '../app');
 const { resolve } = createRequire(path.join(app, 'package.json'));
@@ -21,26 +22,29 @@ const hermesc = packageFile(
 );
 
 const run = (command: string, args: string[]) =>
-  execFileSync(command, args, { cwd: app, stdio: 'inherit' });
+  promisify(execFile)(command, args, { cwd: app });
+
+async function compile(platform: string, folder: string) {
+  const bundle = path.join(folder, `${platform}.js`);
+  const bytecode = path.join(folder, `${platform}.hbc`);
+  const { stderr: warnings } = await run(process.execPath, [
+    packageFile('react-native', 'cli.js'),
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundle}`,
+  ]);
+  await run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
+  const megabytes = (fs.statSync(bytecode).size / 2 ** 20).toFixed(1);
+  console.log(`${warnings}${platform}: ${megabytes} MB of Hermes bytecode`);
+}
 
 const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'phone-bundles-'));
 try {
-  for (const platform of ['ios', 'android']) {
-    const bundle = path.join(folder, `${platform}.js`);
-    const bytecode = path.join(folder, `${platform}.hbc`);
-    run(process.execPath, [
-      packageFile('react-native', 'cli.js'),
-      'bundle',
-      `--platform=${platform}`,
-      '--dev=false',
-      '--minify=false',
-      '--entry-file=index.js',
-      `--bundle-output=${bundle}`,
-    ]);
-    run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
-    const megabytes = (fs.statSync(bytecode).size / 2 ** 20).toFixed(1);
-    console.log(`${platform}: ${megabytes} MB of Hermes bytecode`);
-  }
+  // Side by side, since on two cores Metro and hermesc each use only one.
+  await Promise.all(['ios', 'android'].map(name => compile(name, folder)));
 } finally {
   fs.rmSync(folder, { recursive: true });
 }
