@@ -109,7 +109,7 @@ function interestLine(holding: Holding, today: string): IncomeLine[] {
   const line = { holdingId: id, seriesId: null, name, currency, yearly };
   return yearly.isZero()
     ? []
-    : [{ ...line, kind: 'interest', estimated: false }];
+    : [{ kind: 'interest', estimated: false, ...line }];
 }
 
 /** The three terms of passive income: dividends, deposits, recurring entries. */
@@ -143,7 +143,7 @@ export function incomeLines(
     if (isRunning(entry, today)) {
       const yearly = new Dec(entry.amount).times(12);
       const line = { kind, holdingId, name, currency, yearly };
-      lines.push({ ...line, seriesId: id, estimated: false });
+      lines.push({ seriesId: id, estimated: false, ...line });
     }
   }
   return lines;

@@ -13,6 +13,7 @@ import {
 } from '../time/calendar';
 import type { Booking } from './causes';
 
+/** Spread last: a leading spread makes each booking many times slower in V8. */
 const COMPUTED = {
   exDate: null,
   payDateAssumed: false,
@@ -59,7 +60,6 @@ export function interestOf(
     const { amount, currency } = periods[current]!;
     if (Number(amount) > 0) {
       bookings.push({
-        ...COMPUTED,
         holdingId: holding.id,
         seriesId: null,
         kind: 'interest',
@@ -68,6 +68,7 @@ export function interestOf(
         currency,
         payDate,
         recurring: false,
+        ...COMPUTED,
       });
     }
   }
@@ -102,7 +103,6 @@ export function occurrencesOf(
     const payDate = addMonths(terms.payDate, elapsed);
     if (elapsed >= 0 && payDate > after && payDate <= last) {
       bookings.push({
-        ...COMPUTED,
         holdingId: series.holdingId,
         seriesId: series.id,
         kind: series.kind,
@@ -111,6 +111,7 @@ export function occurrencesOf(
         currency: terms.currency,
         payDate,
         recurring: true,
+        ...COMPUTED,
       });
     }
   }

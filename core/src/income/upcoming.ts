@@ -28,7 +28,7 @@ export function upcomingPayments(
   const holdings = recall(byId, portfolio.holdings);
   const listed: UpcomingPayment[] = [];
   for (const day of expectedByDay(numbers, limit, holdingId)) {
-    for (const { amountOf, ...known } of day) {
+    for (const { amountOf, name, ...known } of day) {
       if (listed.length === limit) {
         return listed;
       }
@@ -36,11 +36,11 @@ export function upcomingPayments(
       const amount = payDate > today && amountDue(amountOf(), currency);
       if (amount) {
         listed.push({
-          ...known,
           key: `${payDate}:${listed.length}`,
-          name: nameOf(known, holdings),
+          name: nameOf({ name, holdingId: known.holdingId }, holdings),
           amount,
           value: shownValue({ amount, currency }, convert, baseOf(numbers)),
+          ...known,
         });
       }
     }

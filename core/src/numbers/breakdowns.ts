@@ -142,7 +142,7 @@ export function incomeBreakdown(numbers: Numbers): IncomeBreakdown {
       sources: largestFirst(group.parts).map(({ item, amount }) => {
         const { kind, holdingId, seriesId, estimated } = item;
         const named = { key: sourceOf(item), name: nameOf(item, holdings) };
-        return { ...named, amount, kind, holdingId, seriesId, estimated };
+        return { amount, kind, holdingId, seriesId, estimated, ...named };
       }),
     })),
     recorded: totalOf(false),
