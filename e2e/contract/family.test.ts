@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Write } from '@pit/core/schemas/write';
 import { expect, onTestFinished, test } from 'vitest';
 import { sendWrite } from '../../app/src/services/backend/calls';
+import { fetchLinked } from '../../app/src/services/backend/family';
 import { cash } from '../../server/test/holdings';
 import { BACKENDS } from './subjects';
 
@@ -57,7 +58,9 @@ test.each(BACKENDS)(
       coveragePercent: null,
       complete: true,
     });
+    expect(await fetchLinked(one)).toBe(true);
     await two.request({ method: 'DELETE', path: '/family' });
+    expect(await fetchLinked(one)).toBe(false);
     await expect(one.request(read)).rejects.toMatchObject({
       code: 'not_found',
     });
