@@ -14,7 +14,7 @@ export type Answer =
   { preview: CsvPreview } | { refusal: ConstructorParameters<typeof Refusal> };
 
 /** A file up to this size is read in less time than a thread takes to start. */
-const SMALL_BYTES = 32 * 1024;
+const SMALL_BYTES = 8 * 1024;
 
 /** Reading one takes a core and many times its size in memory. */
 const threads = new PQueue({ concurrency: 2 });
