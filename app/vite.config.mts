@@ -19,7 +19,13 @@ export default defineConfig({
   ],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
-    alias: { 'react-native-screens': path.join(here, 'web/screens.tsx') },
+    alias: {
+      'react-native-screens': path.join(here, 'web/screens.tsx'),
+      '@babel/runtime/helpers/objectSpread2': path.join(
+        here,
+        'web/objectSpread.ts',
+      ),
+    },
     extensions: [
       ...extensions.map(end => `.web${end}`),
       ...extensions,
