@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
 import { webFonts } from './web/build/fonts.mts';
+import { optionalRequires } from './web/build/optionalRequires.mts';
 import { pageStyle } from './web/build/pageStyle.mts';
 import { reactNativeWeb } from './web/build/reactNativeWeb.mts';
 import { worklets } from './web/build/worklets.mts';
@@ -13,6 +14,7 @@ export default defineConfig({
   publicDir: false,
   plugins: [
     reactNativeWeb(),
+    optionalRequires(),
     worklets(),
     pageStyle(),
     webFonts(path.join(here, 'src')),

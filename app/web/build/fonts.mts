@@ -4,11 +4,18 @@ import path from 'node:path';
 import type { Plugin } from 'vite';
 import { theme } from './theme.mts';
 
+/** A font is read before the first frame, so it keeps only what text needs. */
+const SUBSET = {
+  targetFormat: 'woff',
+  keepFeatures: ['kern', 'liga', 'mark', 'ccmp'],
+  noHinting: true,
+};
+
 const require = createRequire(import.meta.url);
 const subsetFont: (
   font: Buffer,
   text: string,
-  options: { targetFormat: 'woff' },
+  options: typeof SUBSET,
 ) => Promise<Buffer> = require('subset-font');
 
 const ICONS = '@react-native-vector-icons/material-design-icons';
@@ -95,7 +102,7 @@ export function webFonts(sourceFolder: string): Plugin {
         const source = await subsetFont(
           fs.readFileSync(require.resolve(file)),
           charactersOf(ranges),
-          { targetFormat: 'woff' },
+          SUBSET,
         );
         const name = `${family}.woff`;
         const url = `/${this.getFileName(this.emitFile({ type: 'asset', name, source }))}`;

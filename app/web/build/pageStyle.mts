@@ -16,6 +16,8 @@ body{height:100%;max-width:${COLUMN_WIDTH}px;margin:0 auto!important;contain:str
 .icon{flex:none;width:1em;height:1em;font-family:Icons;line-height:1}
 .icon::before{content:attr(data-glyph)}
 @media (prefers-reduced-motion:no-preference){.sweep{background-size:200%;animation:sweep 1.2s linear infinite}}
+.spin{display:flex;animation:spin .8s linear infinite}
+@keyframes spin{to{rotate:1turn}}
 @keyframes sweep{to{background-position:-200%}}`;
 
 /** The little CSS that React Native's styles cannot express, in the page. */

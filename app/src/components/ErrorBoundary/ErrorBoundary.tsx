@@ -2,8 +2,11 @@ import { Component, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { common } from '../../i18n/en/common';
 import { reportCrash } from '../../services/crashes/crashReports';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
+import { colors } from '../../styles/theme';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Label } from '../Label';
+import { Tappable } from '../Tappable';
 import { styles } from './styles';
 
 interface Props {
@@ -12,7 +15,10 @@ interface Props {
   onBack?(): void;
 }
 
-/** Reads its text directly, since what failed to load may be i18next. */
+/**
+ * Loads with the first frame, so it is made of that frame's parts alone. It
+ * reads its text directly, since what failed to load may be i18next.
+ */
 export class ErrorBoundary extends Component<Props, { failed: boolean }> {
   override state = { failed: false };
 
@@ -29,18 +35,27 @@ export class ErrorBoundary extends Component<Props, { failed: boolean }> {
     }
     return (
       <View style={styles.page}>
-        <EmptyState
-          icon="alert-outline"
-          tint="amber"
-          {...common.crash}
-          action={{
-            label: common.retry,
-            onPress: () => this.setState({ failed: false }),
-          }}>
+        <Card style={styles.card}>
+          <Icon name="alert-outline" size={40} color={colors.warning} />
+          <Label role="heading" variant="heading" align="center">
+            {common.crash.title}
+          </Label>
+          <Label variant="small" tone="secondary" align="center">
+            {common.crash.body}
+          </Label>
+          <Tappable
+            onPress={() => this.setState({ failed: false })}
+            style={[styles.button, styles.retry]}>
+            <Label weight="semiBold" tone="onInk">
+              {common.retry}
+            </Label>
+          </Tappable>
           {onBack && (
-            <Button variant="text" label={common.back} onPress={onBack} />
+            <Tappable onPress={onBack} style={styles.button}>
+              <Label weight="semiBold">{common.back}</Label>
+            </Tappable>
           )}
-        </EmptyState>
+        </Card>
       </View>
     );
   }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../../styles/theme';
+import { colors, radius, space } from '../../styles/theme';
 
 export const styles = StyleSheet.create({
   page: {
@@ -8,4 +8,11 @@ export const styles = StyleSheet.create({
     padding: space.gutter,
     backgroundColor: colors.page,
   },
+  card: { gap: space.md, alignItems: 'center' },
+  button: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  retry: { backgroundColor: colors.ink, borderRadius: radius.button },
 });

@@ -1,8 +1,8 @@
-import { ActivityIndicator } from 'react-native';
 import { colors } from '../../styles/theme';
 import { Icon } from '../Icon';
 import { Label } from '../Label';
 import { Tappable } from '../Tappable';
+import { Spinner } from './Spinner';
 import { styles } from './styles';
 
 interface Props {
@@ -23,7 +23,7 @@ export function RefreshTime({ text, action, refreshing, onPress }: Props) {
       onPress={onPress}
       style={styles.button}>
       {refreshing ? (
-        <ActivityIndicator aria-hidden color={color} style={styles.spinner} />
+        <Spinner color={color} />
       ) : (
         <Icon name="refresh" size={16} color={color} />
       )}

@@ -8,6 +8,5 @@ export const styles = StyleSheet.create({
     flexShrink: 1,
     gap: space.xs,
   },
-  spinner: { width: 16, height: 16, transform: [{ scale: 0.7 }] },
   text: { flexShrink: 1 },
 });
