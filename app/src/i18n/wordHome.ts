@@ -16,6 +16,10 @@ import { wordGap } from './wordGap';
 
 const t = i18n.getFixedT(null, ['home', 'common']);
 
+const LABELS = t('labels', { returnObjects: true });
+
+export const TAB_LABELS = t('common:tabs', { returnObjects: true });
+
 function pricesAsSeenAt(now: Date, { refreshedAt, rates }: Headline): string {
   if (refreshedAt) {
     const key = isSameDay(refreshedAt, now) ? 'pricesAt' : 'pricesFrom';
@@ -68,8 +72,8 @@ export function wordHome(
     now.getDate() + 1,
   );
   return {
-    labels: t('labels', { returnObjects: true }),
-    tabs: t('common:tabs', { returnObjects: true }),
+    labels: LABELS,
+    tabs: TAB_LABELS,
     validUntil: midnight.getTime(),
     date: formatDate(headline.today, 'weekday'),
     sample: sample ? t('common:sampleData') : null,

@@ -2,12 +2,13 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { memo, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useCallback, useEffect } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { TabBar } from '../components/TabBar';
+import type { Destination } from '../config/destination';
 import type { TabParams } from '../config/routes';
 import { actionFor } from '../hooks/useOpen';
+import { TAB_LABELS } from '../i18n/wordHome';
 import { HomeScreen } from '../screens/Home';
 import { useAppSelector } from '../store/hooks';
 import { selectLoaded } from '../store/selectors/portfolio';
@@ -19,9 +20,13 @@ const Tab = createBottomTabNavigator<TabParams>();
 const DRAW_AHEAD_MS = 1500;
 
 function LiveTabBar({ state, navigation }: BottomTabBarProps) {
-  const { t } = useTranslation();
   const loaded = useAppSelector(selectLoaded);
-  const { preload } = navigation;
+  const { preload, navigate, dispatch } = navigation;
+  const open = useCallback(
+    (to: Destination) =>
+      'tab' in to ? navigate(to.tab) : dispatch(actionFor(to)),
+    [navigate, dispatch],
+  );
   useEffect(() => {
     // Drawing a tab takes too long to leave until it is tapped.
     const timers = (loaded ? tabScreens : []).map(({ name }, at) =>
@@ -32,12 +37,8 @@ function LiveTabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <TabBar
       current={state.routeNames[state.index] as keyof TabParams}
-      labels={t('tabs', { returnObjects: true })}
-      onOpen={to =>
-        'tab' in to
-          ? navigation.navigate(to.tab)
-          : navigation.dispatch(actionFor(to))
-      }
+      labels={TAB_LABELS}
+      onOpen={open}
     />
   );
 }

@@ -27,7 +27,7 @@ interface Props<Row> {
   testID?: string;
 }
 
-const DRAWN_AHEAD = 600;
+const DRAWN_AHEAD = 300;
 const NEW_ROWS_SHOW = { disabled: true };
 
 /**

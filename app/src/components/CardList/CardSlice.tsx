@@ -24,12 +24,7 @@ export function CardSlice({ first, last, children }: Props) {
           last && styles.lastShade,
         ]}
       />
-      <View
-        style={[
-          styles.face,
-          first && styles.firstFace,
-          last && styles.lastFace,
-        ]}>
+      <View style={[first && styles.firstFace, last && styles.lastFace]}>
         {children}
       </View>
     </View>

@@ -26,12 +26,13 @@ export const styles = StyleSheet.create({
   },
   firstShade: { top: space.xs },
   lastShade: { bottom: space.sm },
-  face: { overflow: 'hidden' },
   firstFace: {
+    overflow: 'hidden',
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
   lastFace: {
+    overflow: 'hidden',
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { styles, tones } from './styles';
 import { scaleThatFits, TextScaleLimit } from './textScale';
@@ -16,31 +16,33 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function Label({
-  variant = 'body',
-  weight,
-  tone = 'ink',
-  align,
-  style,
-  ...text
-}: Props) {
-  const limit = useContext(TextScaleLimit);
-  const words = typeof text.children === 'string' ? text.children : '';
-  return (
-    <Text
-      maxFontSizeMultiplier={scaleThatFits(
-        words,
-        styles[variant].fontSize,
-        limit,
-      )}
-      {...text}
-      style={[
-        styles[variant],
-        weight && styles[weight],
-        align && styles[align],
-        tones[tone],
-        style,
-      ]}
-    />
-  );
-}
+export const Label = memo(
+  ({
+    variant = 'body',
+    weight,
+    tone = 'ink',
+    align,
+    style,
+    ...text
+  }: Props) => {
+    const limit = useContext(TextScaleLimit);
+    const words = typeof text.children === 'string' ? text.children : '';
+    return (
+      <Text
+        maxFontSizeMultiplier={scaleThatFits(
+          words,
+          styles[variant].fontSize,
+          limit,
+        )}
+        {...text}
+        style={[
+          styles[variant],
+          weight && styles[weight],
+          align && styles[align],
+          tones[tone],
+          style,
+        ]}
+      />
+    );
+  },
+);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Destination } from '../../config/destination';
@@ -25,10 +26,17 @@ interface Props {
   onOpen(destination: Destination): void;
 }
 
-export function TabBar({ current, labels, onOpen }: Props) {
-  const { bottom } = useSafeAreaInsets();
-  const tabFor = (tab: Tab) => {
-    const chosen = tab === current;
+interface ButtonProps extends Pick<Props, 'onOpen'> {
+  label: string;
+}
+
+const TabButton = memo(
+  ({
+    tab,
+    chosen,
+    label,
+    onOpen,
+  }: ButtonProps & { tab: Tab; chosen: boolean }) => {
     const tone = chosen ? 'ink' : 'secondary';
     return (
       <Tappable
@@ -48,28 +56,44 @@ export function TabBar({ current, labels, onOpen }: Props) {
           tone={tone}
           maxFontSizeMultiplier={1.2}
           numberOfLines={1}>
-          {labels[tab]}
+          {label}
         </Label>
       </Tappable>
     );
-  };
+  },
+);
+
+const AssistantButton = memo(({ label, onOpen }: ButtonProps) => (
+  <Tappable
+    role="tab"
+    aria-selected={false}
+    aria-label={label}
+    testID="tab-Assistant"
+    onPress={() => onOpen({ screen: 'Assistant' })}
+    style={styles.slot}>
+    <Gradient kind="button" style={styles.disc}>
+      <Icon name="creation" size={26} />
+    </Gradient>
+  </Tappable>
+));
+
+export function TabBar({ current, labels, onOpen }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  const tabFor = (tab: Tab) => (
+    <TabButton
+      tab={tab}
+      chosen={tab === current}
+      label={labels[tab]}
+      onOpen={onOpen}
+    />
+  );
   return (
     <View
       role="tablist"
       style={[styles.bar, { paddingBottom: Math.max(bottom, space.sm) }]}>
       {tabFor('Home')}
       {tabFor('Holdings')}
-      <Tappable
-        role="tab"
-        aria-selected={false}
-        aria-label={labels.Assistant}
-        testID="tab-Assistant"
-        onPress={() => onOpen({ screen: 'Assistant' })}
-        style={styles.slot}>
-        <Gradient kind="button" style={styles.disc}>
-          <Icon name="creation" size={26} />
-        </Gradient>
-      </Tappable>
+      <AssistantButton label={labels.Assistant} onOpen={onOpen} />
       {tabFor('Income')}
       {tabFor('Plan')}
     </View>
