@@ -31,16 +31,20 @@ const WEIGHTS = {
 
 type Range = [first: number, last: number];
 
-/** Latin text, punctuation and currency signs: all that most screens need. */
+/** English and the commonest signs: all that most screens need. */
 const COMMON: Range[] = [
-  [0x20, 0xff],
-  [0x2000, 0x20cf],
+  [0x20, 0xa5],
+  [0xb7, 0xb7],
+  [0x2013, 0x2026],
+  [0x202f, 0x202f],
+  [0x20ac, 0x20ac],
   [0x2212, 0x2248],
 ];
-/** More Latin, Greek and Cyrillic, fetched only by a page that shows some. */
+/** More Latin, Greek, Cyrillic and signs, fetched only by a page that shows some. */
 const RARE: Range[] = [
-  [0x100, 0x52f],
+  [0xa6, 0x52f],
   [0x1e00, 0x1eff],
+  [0x2000, 0x20cf],
 ];
 
 const charactersOf = (ranges: Range[]) =>
@@ -75,7 +79,8 @@ export function webFonts(sourceFolder: string): Plugin {
       preload: true,
     },
     ...Object.entries(WEIGHTS).flatMap(([family, weight]) =>
-      [COMMON, RARE].map(ranges => ({
+      // Where two ranges overlap, the later one serves.
+      [RARE, COMMON].map(ranges => ({
         family,
         file: `@expo-google-fonts/commissioner/${weight}/Commissioner_${weight}.ttf`,
         ranges,
