@@ -4,6 +4,7 @@ import { Refusal } from '@pit/core/refusal';
 import type { CsvOptions, CsvPreview } from '@pit/core/schemas/csvImport';
 import PQueue from 'p-queue';
 import type { Context } from '../context';
+import { readCsv } from './readCsv';
 
 export interface Task {
   bytes: Uint8Array;
@@ -41,7 +42,7 @@ export async function readCsvAside(
   signal: AbortSignal,
 ): Promise<CsvPreview> {
   if (!csvThread || bytes.length <= SMALL_BYTES) {
-    return (await import('./readCsv')).readCsv(bytes, options);
+    return readCsv(bytes, options);
   }
   const answer = await threads.add(
     () => askThread(csvThread, { bytes, options }, signal),
