@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 import { startTestServer } from '../../../server/test/testServer';
 import { PAGES_DIR } from './browser';
 import { signIn } from './signIn';
@@ -8,6 +8,15 @@ type User = Awaited<ReturnType<Server['newUser']>>;
 
 export const startPagesServer = (env: Record<string, string>) =>
   startTestServer({ env, pagesDir: PAGES_DIR });
+
+const storedKeys = (page: Page) =>
+  page.evaluate(`new Promise(resolve => {
+    indexedDB.open('tracker').onsuccess = ({ target: { result: database } }) => {
+      const keys = database.transaction('texts').objectStore('texts').getAllKeys();
+      keys.onsuccess = () => resolve(keys.result);
+      database.close();
+    };
+  })`);
 
 /** `server` is the real one, shared by a worker's tests, set up by `serverEnv`. */
 export const test = base.extend<
@@ -24,7 +33,13 @@ export const test = base.extend<
     { scope: 'worker', timeout: 120_000 },
   ],
   openAs: ({ page, server }, provide) =>
-    provide(user => signIn(page, server, user.email)),
+    provide(async user => {
+      await signIn(page, server, user.email);
+      // Home shows a moment before the cache is whole, and a test may reload.
+      await expect
+        .poll(() => storedKeys(page), { intervals: [50] })
+        .toContain(`cache.v1:${user.userId}`);
+    }),
   noPageErrors: [
     async ({ page }, provide) => {
       const errors: string[] = [];
