@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { defineConfig } from 'vite';
+import { compiledCode } from './web/build/compiledCode.mts';
 import { webFonts } from './web/build/fonts.mts';
 import { optionalRequires } from './web/build/optionalRequires.mts';
 import { pageStyle } from './web/build/pageStyle.mts';
@@ -17,6 +18,7 @@ export default defineConfig({
     optionalRequires(),
     worklets(),
     pageStyle(),
+    compiledCode(),
     webFonts(path.join(here, 'src')),
   ],
   define: { __DEV__: 'false', global: 'globalThis' },
