@@ -2,14 +2,10 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Home, newHomePlace } from '../components/Home';
 import type { Destination } from '../config/destination';
+import { afterPaint } from '../services/afterPaint';
 import type { FirstFrame } from '../services/storage/firstFrame';
 import { styles } from './styles';
 import { useStillness } from './useStillness';
-
-const afterPaint = () =>
-  new Promise<void>(resolve =>
-    requestAnimationFrame(() => setTimeout(resolve, 0)),
-  );
 
 /**
  * Draws Home's three numbers from the stored first frame, then the cards and
