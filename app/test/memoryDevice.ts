@@ -94,6 +94,7 @@ export function memoryDevice(clock: Clock = systemClock) {
       cleanups: [],
       clock,
       newId: () => v4(),
+      afterPaint: async () => {},
       after(delayMs, task) {
         const timer = { delayMs, task };
         timers.add(timer);

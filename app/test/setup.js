@@ -15,6 +15,9 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
+jest.mock('../src/services/afterPaint', () => ({
+  afterPaint: jest.fn(async () => {}),
+}));
 jest.mock('react-native-linear-gradient', () => 'LinearGradient');
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-config', () => ({}));

@@ -28,27 +28,31 @@ export interface ChartWords {
   axis: string[];
 }
 
+/** The three numbers, which a save draws before anything else. */
+export interface FigureWords {
+  netWorth: string;
+  /** Set when something is left out of the totals. */
+  incomplete: string | null;
+  income: string;
+  coverage: string;
+  coverageSize: number;
+}
+
 /**
  * All that Home draws, already translated and formatted. It is stored for the
  * next launch, whose first frame then needs neither i18next nor Intl.
  */
-export interface HomeWords {
+export interface HomeWords extends FigureWords {
   labels: Record<keyof typeof home.labels, string>;
   tabs: Record<keyof typeof common.tabs, string>;
   /** The midnight after which `date` and `prices.today` are out of date. */
   validUntil: number;
   date: string;
   sample: string | null;
-  netWorth: string;
-  /** Set when something is left out of the totals. */
-  incomplete: string | null;
   change: Trend | null;
   prices: { today: string; later: string };
-  income: string;
   incomeNote: string;
   incomeParts: { kind: PaymentKind; size: number }[];
-  coverage: string;
-  coverageSize: number;
   /** Null until the user has entered their spending. */
   spending: string | null;
   caveats: Caveat[];

@@ -1,7 +1,8 @@
 import { CHART_RANGES } from '@pit/core/history/chart';
 import type { UpcomingPayment } from '@pit/core/income/upcoming';
 import type { Currency } from '@pit/core/money/currencies';
-import type { Headline } from '@pit/core/numbers/headline';
+import type { Figures, Headline } from '@pit/core/numbers/headline';
+import { shallowEqual } from 'react-redux';
 import {
   formatDate,
   formatMoney,
@@ -9,7 +10,7 @@ import {
   formatTime,
   isSameDay,
 } from './format';
-import type { HomeWords } from './homeWords';
+import type { FigureWords, HomeWords } from './homeWords';
 import { i18n } from './i18n';
 import { wordChart } from './wordChart';
 import { wordGap } from './wordGap';
@@ -59,11 +60,28 @@ function wordSpending({ spending, currency, gaps }: Headline): string | null {
     : null;
 }
 
+export function wordFigures(figures: Figures): FigureWords {
+  const { currency, coveragePercent } = figures;
+  return {
+    netWorth: formatMoney(figures.netWorth, currency),
+    incomplete: figures.complete ? null : t('incomplete'),
+    income: formatMoney(figures.monthlyIncome, currency),
+    coverage: formatPercent(coveragePercent),
+    coverageSize: Number(coveragePercent),
+  };
+}
+
+/** The very same words, if they already have these figures. */
+export function withFigures(words: HomeWords, figures: FigureWords) {
+  const newer = { ...words, ...figures };
+  return shallowEqual(newer, words) ? words : newer;
+}
+
 export function wordHome(
   headline: Headline,
   { sample, now }: { sample: boolean; now: Date },
 ): HomeWords {
-  const { currency, changeThisMonth, coveragePercent } = headline;
+  const { currency, changeThisMonth } = headline;
   // An estimate is marked beside the income, and explained in its breakdown.
   const { estimated, ...gaps } = headline.gaps;
   const midnight = new Date(
@@ -72,13 +90,12 @@ export function wordHome(
     now.getDate() + 1,
   );
   return {
+    ...wordFigures(headline),
     labels: LABELS,
     tabs: TAB_LABELS,
     validUntil: midnight.getTime(),
     date: formatDate(headline.today, 'weekday'),
     sample: sample ? t('common:sampleData') : null,
-    netWorth: formatMoney(headline.netWorth, currency),
-    incomplete: headline.complete ? null : t('incomplete'),
     change:
       changeThisMonth && Number(changeThisMonth) !== 0
         ? {
@@ -92,14 +109,11 @@ export function wordHome(
       today: pricesAsSeenAt(now, headline),
       later: pricesAsSeenAt(midnight, headline),
     },
-    income: formatMoney(headline.monthlyIncome, currency),
     incomeNote: t(estimated ? 'aMonthEstimated' : 'aMonth'),
     incomeParts: headline.incomeByKind.map(({ key, percent }) => ({
       kind: key,
       size: Number(percent),
     })),
-    coverage: formatPercent(coveragePercent),
-    coverageSize: Number(coveragePercent),
     spending: wordSpending(headline),
     caveats: Object.values(gaps).map(gap => wordGap(gap, gap.count)),
     empty: headline.holdingCount === 0,

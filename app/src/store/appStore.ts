@@ -1,4 +1,5 @@
 import { BACKEND_URL } from '../config/backend';
+import { afterPaint } from '../services/afterPaint';
 import { httpTransport } from '../services/backend/transport';
 import { clock } from '../services/clock';
 import { removeTemporaryFiles } from '../services/files';
@@ -25,6 +26,7 @@ export function openAppStore(): AppStore {
       cleanups: sessionCleanups,
       clock,
       newId,
+      afterPaint,
       after(delayMs, task) {
         const timer = setTimeout(task, delayMs);
         return () => clearTimeout(timer);

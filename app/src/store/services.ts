@@ -13,6 +13,7 @@ export interface Services {
   cleanups: readonly (() => Promise<unknown>)[];
   clock: Clock;
   newId: () => string;
+  afterPaint: () => Promise<void>;
   /** Runs `task` later, unless the returned function is called first. */
   after: (delayMs: number, task: () => void) => () => void;
 }

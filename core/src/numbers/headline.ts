@@ -15,16 +15,20 @@ import { gapsOf, type Gap, type GapKind } from './gaps';
 import { baseOf, type Numbers } from './numbers';
 import { sharesIn, type Share } from './slices';
 
-/** All that Home draws: plain JSON, rounded, and of bounded size. */
-export interface Headline {
+/** The three numbers, rounded. */
+export interface Figures {
   currency: Currency;
-  /** The user's date when this was computed. */
-  today: string;
   netWorth: string;
   monthlyIncome: string;
   coveragePercent: string | null;
-  spending: string | null;
   complete: boolean;
+}
+
+/** All that Home draws: plain JSON, rounded, and of bounded size. */
+export interface Headline extends Figures {
+  /** The user's date when this was computed. */
+  today: string;
+  spending: string | null;
   holdingCount: number;
   /** For each kind of gap there is: the first one, and how many there are. */
   gaps: Partial<Record<GapKind, Gap & { count: number }>>;
@@ -71,11 +75,23 @@ function refreshedAt(numbers: Numbers): string | null {
   return rates?.origin === 'feed' ? rates.fetchedAt : null;
 }
 
+export function figuresOf(numbers: Numbers): Figures {
+  const { coveragePercent, complete } = numbers;
+  const currency = baseOf(numbers);
+  return {
+    currency,
+    netWorth: roundMoney(numbers.netWorth, currency),
+    monthlyIncome: roundMoney(numbers.monthlyIncome, currency),
+    coveragePercent: coveragePercent && roundPercent(coveragePercent),
+    complete,
+  };
+}
+
 export function headlineOf(
   numbers: Numbers,
   snapshots: readonly Snapshot[],
 ): Headline {
-  const { today, spending, coveragePercent } = numbers;
+  const { today, spending } = numbers;
   const currency = baseOf(numbers);
   const days = timelineOf(numbers, snapshots);
   const gaps = [...groupBy(gapsOf(numbers), gap => gap.kind)];
@@ -87,13 +103,9 @@ export function headlineOf(
       percent,
     }));
   return {
-    currency,
+    ...figuresOf(numbers),
     today,
-    netWorth: roundMoney(numbers.netWorth, currency),
-    monthlyIncome: roundMoney(numbers.monthlyIncome, currency),
-    coveragePercent: coveragePercent && roundPercent(coveragePercent),
     spending: spending && roundMoney(spending, currency),
-    complete: numbers.complete,
     holdingCount: numbers.holdings.length,
     gaps: Object.fromEntries(
       gaps.map(([kind, all]) => [kind, { ...all[0], count: all.length }]),

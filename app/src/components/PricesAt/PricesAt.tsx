@@ -1,11 +1,11 @@
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useAppSelector } from '../../store/hooks';
 import { selectHomeWords } from '../../store/selectors/numbers';
 import { RefreshTime } from '../RefreshTime';
 
 /** Home's refresh time, for the header of another tab. */
 export function PricesAt() {
-  const words = useAppSelector(selectHomeWords);
+  const words = useAfterPaint(selectHomeWords);
   const { refreshing, refresh } = useRefresh();
   return (
     words && (

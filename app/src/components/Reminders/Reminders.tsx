@@ -3,6 +3,7 @@ import { planReminders } from '@pit/core/reminders/plan';
 import { wantsReminder } from '@pit/core/reminders/reminder';
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useBackend } from '../../hooks/useBackend';
 import { usePushPermission } from '../../hooks/usePushPermission';
 import {
@@ -39,7 +40,7 @@ function newsMark(state: RootState) {
 export function Reminders() {
   const store = useStore<RootState>();
   const backend = useBackend();
-  const portfolio = useAppSelector(selectPortfolio);
+  const portfolio = useAfterPaint(selectPortfolio);
   const hour = useAppSelector(selectNow);
   const userId = useAppSelector(selectUserId);
   const offline = useAppSelector(selectOffline);

@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderWithStore } from '../../../test/renderWithStore';
 import { newHomePlace } from '../../components/Home';
@@ -17,8 +18,12 @@ const holding = input => ({
 });
 const deposit = holding({ type: 'deposit', manualValue: '12000', rate: '3' });
 
+const inFront = { isFocused: () => true, addListener: () => () => {} };
+
 const home = (frame = null) => (
-  <HomeScreen frame={frame} place={newHomePlace()} />
+  <NavigationContext value={inFront}>
+    <HomeScreen frame={frame} place={newHomePlace()} />
+  </NavigationContext>
 );
 
 test('shows the three numbers, and each opens its breakdown', async () => {

@@ -1,14 +1,14 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useMemo } from 'react';
 import { Home, type HomePlace } from '../../components/Home';
 import { HomeCards } from '../../components/HomeCards';
 import { useOpen } from '../../hooks/useOpen';
 import { useRefresh } from '../../hooks/useRefresh';
 import type { FirstFrame } from '../../services/storage/firstFrame';
 import { useAppSelector } from '../../store/hooks';
-import { selectHomeWords } from '../../store/selectors/numbers';
-import { selectOffline, selectUserId } from '../../store/selectors/session';
+import { selectOffline } from '../../store/selectors/session';
 import { HomeLoading } from './HomeLoading';
 import { useAlerts } from './useAlerts';
+import { useHomeWords } from './useHomeWords';
 
 interface Props {
   /** Shown until the whole cache has been read. */
@@ -17,23 +17,22 @@ interface Props {
 }
 
 export const HomeScreen = memo(({ frame, place }: Props) => {
-  const userId = useAppSelector(selectUserId);
-  const stored =
-    frame && (userId ?? frame.userId) === frame.userId ? frame.words : null;
-  const words = useAppSelector(selectHomeWords) ?? stored;
-  // The three numbers are drawn first, and the cards follow.
-  const cardWords = useDeferredValue(words);
+  const { top, cards } = useHomeWords(frame);
   const { refreshing, refresh } = useRefresh();
   const offline = useAppSelector(selectOffline);
   const alerts = useAlerts();
-  const actions = { onOpen: useOpen(), onRefresh: refresh };
-  if (!words) {
-    return <HomeLoading {...actions} offline={offline} alerts={alerts} />;
-  }
-  const shared = { ...actions, words, place };
-  return (
-    <Home {...shared} offline={offline} refreshing={refreshing}>
-      <HomeCards {...shared} words={cardWords ?? words} alerts={alerts} />
-    </Home>
-  );
+  const onOpen = useOpen();
+  // A mere change of focus draws nothing again.
+  return useMemo(() => {
+    const actions = { onOpen, onRefresh: refresh };
+    if (!top || !cards) {
+      return <HomeLoading {...actions} offline={offline} alerts={alerts} />;
+    }
+    const shared = { ...actions, place };
+    return (
+      <Home {...shared} words={top} offline={offline} refreshing={refreshing}>
+        <HomeCards {...shared} words={cards} alerts={alerts} />
+      </Home>
+    );
+  }, [top, cards, place, offline, alerts, refreshing, refresh, onOpen]);
 });

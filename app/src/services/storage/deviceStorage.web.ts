@@ -11,7 +11,15 @@ export const deviceStorage: KeyValueStorage = {
   },
   setMany: entries => idb.setMany(Object.entries(entries), database),
   async update(key, change) {
-    await idb.update<string>(key, text => change(text ?? null), database);
+    await database('readwrite', async store => {
+      const text = await idb.promisifyRequest<string | undefined>(
+        store.get(key),
+      );
+      store.put(change(text ?? null), key);
+      // Left to itself, it would reach the disk only once the page is idle.
+      store.transaction.commit();
+      await idb.promisifyRequest(store.transaction);
+    });
     otherTabs.postMessage([key]);
   },
   async removeMany(keys) {

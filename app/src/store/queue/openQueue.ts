@@ -1,6 +1,7 @@
 import { Refusal } from '@pit/core/refusal';
 import type { Write } from '@pit/core/schemas/write';
 import { oneAtATime } from '../../services/oneAtATime';
+import { selectFigureWords } from '../selectors/numbers';
 import {
   selectLoaded,
   selectPortfolio,
@@ -59,7 +60,10 @@ export function openQueue(scope: Scope) {
         ...entry,
         base: revisions.pastOwn(keyOf(entry.write), entry.base),
       }));
-      return refuseIfFull(saved.reduce(withSaved, entries));
+      const queue = refuseIfFull(saved.reduce(withSaved, entries));
+      // Home's new numbers are worked out, not shown, while the disk is busy.
+      void Promise.resolve({ ...getState(), queue }).then(selectFigureWords);
+      return queue;
     });
   }
 

@@ -1,8 +1,8 @@
 import { newMemory } from '@pit/core/memory';
-import { headlineOf } from '@pit/core/numbers/headline';
+import { figuresOf, headlineOf } from '@pit/core/numbers/headline';
 import { computeNumbers } from '@pit/core/numbers/numbers';
 import { createSelector } from '@reduxjs/toolkit';
-import { wordHome } from '../../i18n/wordHome';
+import { wordFigures, wordHome } from '../../i18n/wordHome';
 import { selectLoaded, selectPortfolio, selectSnapshots } from './portfolio';
 import { selectNow, selectSample } from './session';
 
@@ -16,6 +16,11 @@ export const selectNumbers = createSelector(
     loaded && portfolio.settings.baseCurrency
       ? computeNumbers(portfolio, now, memory)
       : null,
+);
+
+export const selectFigureWords = createSelector(
+  [selectNumbers],
+  numbers => numbers && wordFigures(figuresOf(numbers)),
 );
 
 export const selectHeadline = createSelector(

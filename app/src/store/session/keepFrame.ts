@@ -1,25 +1,30 @@
 import type { HomeWords } from '../../i18n/homeWords';
+import { withFigures } from '../../i18n/wordHome';
 import { oneAtATime } from '../../services/oneAtATime';
 import { encodeFrame } from '../../services/storage/frameRecord';
-import { selectHomeWords } from '../selectors/numbers';
+import { selectFigureWords, selectHomeWords } from '../selectors/numbers';
 import { selectLoaded } from '../selectors/portfolio';
 import type { Scope } from './scope';
 
 /**
- * Keeps the first-frame record equal to Home. Nothing is written before a
- * whole copy has loaded. The returned function waits for the record.
+ * Keeps the first-frame record equal to Home: the three numbers at once, and
+ * the rest after the next paint. Nothing is written before a whole copy has
+ * loaded. The returned function waits until the numbers are in the record.
  */
 export function keepFrame(scope: Scope): () => Promise<void> {
-  const { frameSlot } = scope.services;
+  const { frameSlot, afterPaint } = scope.services;
   const inTurn = oneAtATime();
   let kept: HomeWords | null | undefined;
 
-  async function write() {
+  async function write(whole: boolean) {
     const state = scope.getState();
     if (!selectLoaded(state)) {
       return;
     }
-    const words = state.session.deleting ? null : selectHomeWords(state);
+    const figures = state.session.deleting ? null : selectFigureWords(state);
+    const words =
+      figures &&
+      (whole || !kept ? selectHomeWords(state) : withFigures(kept, figures));
     if (words === kept) {
       return;
     }
@@ -31,7 +36,10 @@ export function keepFrame(scope: Scope): () => Promise<void> {
   }
 
   // A failure shows through the store, and the next change tries again.
-  const keep = () => inTurn(write).catch(() => {});
-  scope.subscribe(keep);
-  return keep;
+  const keep = (whole: boolean) => inTurn(() => write(whole)).catch(() => {});
+  scope.subscribe(() => {
+    void keep(false);
+    void afterPaint().then(() => keep(true));
+  });
+  return () => keep(false);
 }

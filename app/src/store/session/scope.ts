@@ -41,7 +41,9 @@ export function openScope(
     writing.add(written);
     try {
       const result = await written;
-      dispatch(storingEnded({ part, failed: false }));
+      if (store.getState().device.unstored[part]) {
+        dispatch(storingEnded({ part, failed: false }));
+      }
       return result;
     } catch (error) {
       if (error instanceof Refusal) {

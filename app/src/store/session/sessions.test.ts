@@ -3,6 +3,7 @@ import {
   idle,
   netWorthOf,
   putCash,
+  putStock,
   relaunch,
   save,
 } from '../../../test/storeSteps';
@@ -14,6 +15,7 @@ import {
   signIn,
   signOut,
 } from '../actions';
+import { selectHomeWords } from '../selectors/numbers';
 import {
   selectDeleting,
   selectEndedBy,
@@ -39,14 +41,28 @@ function expectWiped(app) {
   expect([...app.device.disk.keys(), app.device.token]).toEqual([null]);
 }
 
-test('the first-frame record has a write by the time its save resolves', async () => {
-  const app = await signedInApp({ writes: [putCash('500')] });
-  app.standIn.setReachable(false);
-  await app.store.dispatch(saveWrites([putCash('7')]));
-  expect(app.device.firstFrame()).toMatchObject({
-    userId: app.account.id,
-    words: { netWorth: expect.stringContaining('507') },
+test('the first-frame record has the numbers when a save resolves, and the cards after the paint', async () => {
+  const { device, standIn, account, kill } = await signedInApp({
+    writes: [putCash('500')],
   });
+  kill();
+  standIn.setReachable(false);
+  let paint;
+  const painted = new Promise(resolve => (paint = resolve));
+  const app = device.launch(standIn.transport, { afterPaint: () => painted });
+  await app.started;
+  await idle();
+
+  await app.store.dispatch(saveWrites([putStock('X')]));
+  expect(device.firstFrame()).toMatchObject({
+    userId: account.id,
+    words: { netWorth: expect.stringContaining('510') },
+  });
+  paint();
+  await idle();
+  expect(device.firstFrame().words).toEqual(
+    selectHomeWords(app.store.getState()),
+  );
 });
 
 test.each([
