@@ -9,12 +9,14 @@ export function useAfterPaint<Result>(select: (state: RootState) => Result) {
   const [result, setResult] = useState(() => select(store.getState()));
   useEffect(() => {
     let mounted = true;
-    const follow = () =>
-      void afterPaint().then(
-        () => mounted && setResult(() => select(store.getState())),
-      );
+    async function follow() {
+      await afterPaint();
+      if (mounted) {
+        setResult(() => select(store.getState()));
+      }
+    }
     const stop = store.subscribe(follow);
-    follow();
+    void follow();
     return () => {
       mounted = false;
       stop();
