@@ -95,19 +95,49 @@ function applyToAll(portfolio, picks) {
   return { entries, ledger: draft.ledger() };
 }
 
+const picks = maxLength =>
+  fc.array(fc.tuple(fc.nat(7), fc.nat(30), fc.nat(11)), {
+    minLength: 1,
+    maxLength,
+    size: 'max',
+  });
+
+const syncedAfter = earlier => ({
+  ...EMPTY,
+  ...applyToAll(EMPTY, earlier).ledger,
+});
+
 test('laying writes over only the Payments that they touch misses none', () => {
-  const picks = maxLength =>
-    fc.array(fc.tuple(fc.nat(7), fc.nat(30), fc.nat(11)), {
-      minLength: 1,
-      maxLength,
-      size: 'max',
-    });
   fc.assert(
     fc.property(picks(25), picks(3), (earlier, queued) => {
-      const synced = { ...EMPTY, ...applyToAll(EMPTY, earlier).ledger };
+      const synced = syncedAfter(earlier);
       const { entries, ledger } = applyToAll(synced, queued);
-      expect(overlay(synced, entries)).toEqual(ledger);
+      expect(overlay(synced, entries)).toEqual({ ...synced, ...ledger });
     }),
     { seed: 1, numRuns: 500 },
+  );
+});
+
+test('a queue that grows and shrinks gives what laying it afresh gives', () => {
+  const inOrder = ({ payments, ...rest }) => ({
+    ...rest,
+    payments: [...payments].sort((a, b) => a.id.localeCompare(b.id)),
+  });
+  fc.assert(
+    fc.property(picks(15), picks(8), fc.nat(7), (earlier, queued, dropped) => {
+      const synced = syncedAfter(earlier);
+      const { entries } = applyToAll(synced, queued);
+      const queues = [
+        ...entries.map((_, at) => entries.slice(0, at + 1)),
+        entries.filter((_, at) => at !== dropped),
+        [],
+      ];
+      for (const queue of queues) {
+        expect(inOrder(overlay(synced, queue))).toEqual(
+          inOrder(overlay({ ...synced }, queue)),
+        );
+      }
+    }),
+    { seed: 2, numRuns: 200 },
   );
 });

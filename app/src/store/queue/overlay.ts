@@ -18,14 +18,13 @@ function mayHaveSynced(synced: Ledger, entry: Entry): boolean {
 export const entriesToLay = (synced: Ledger, entries: readonly Entry[]) =>
   unblocked(entries).filter(entry => !mayHaveSynced(synced, entry));
 
-/** The records as they will be once the server has accepted these writes. */
-export function overlay(synced: Portfolio, entries: readonly Entry[]): Ledger {
+function layOver(below: Portfolio, entries: readonly Entry[]): Portfolio {
   if (entries.length === 0) {
-    return synced;
+    return below;
   }
   // The free limit was checked on saving, and the server has the last word.
   const draft = draftFor(
-    synced,
+    below,
     entries.map(({ write }) => write),
     'pro',
   );
@@ -40,9 +39,30 @@ export function overlay(synced: Portfolio, entries: readonly Entry[]): Ledger {
   }
   const { settings, holdings, payments, series } = draft.changes();
   return {
-    settings: settings ?? synced.settings,
-    holdings: upsert(synced.holdings, holdings, idOf),
-    payments: upsert(synced.payments, payments, idOf),
-    series: upsert(synced.series, series, idOf),
+    market: below.market,
+    settings: settings ?? below.settings,
+    holdings: upsert(below.holdings, holdings, idOf),
+    payments: upsert(below.payments, payments, idOf),
+    series: upsert(below.series, series, idOf),
   };
+}
+
+const lastOver = new WeakMap<
+  Portfolio,
+  { entries: readonly Entry[]; result: Portfolio }
+>();
+
+/**
+ * The records as they will be once the server has accepted these writes. A
+ * queue that has only grown costs just its new writes, however long it is.
+ */
+export function overlay(synced: Portfolio, entries: readonly Entry[]): Ledger {
+  const last = lastOver.get(synced);
+  const result = last?.entries.every(
+    ({ write }, at) => write === entries[at]?.write,
+  )
+    ? layOver(last.result, entries.slice(last.entries.length))
+    : layOver(synced, entries);
+  lastOver.set(synced, { entries, result });
+  return result;
 }
