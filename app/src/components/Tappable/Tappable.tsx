@@ -10,11 +10,18 @@ interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/**
+ * A phone shows a press for 130 ms by itself. In a browser this does, which
+ * also keeps the release from being drawn ahead of what the tap does.
+ */
+const LINGER = { delayPressOut: 130 };
+
 /** A button with no look of its own: thumb-sized, and dimmed while pressed. */
 export function Tappable({ style, ...pressable }: Props) {
   return (
     <Pressable
       role="button"
+      {...(!pressable.onPressOut && LINGER)}
       {...pressable}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
