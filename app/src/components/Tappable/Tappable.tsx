@@ -12,7 +12,8 @@ interface Props extends Omit<PressableProps, 'style'> {
 
 /**
  * A phone shows a press for 130 ms by itself. In a browser this does, which
- * also keeps the release from being drawn ahead of what the tap does.
+ * also keeps the release from being drawn ahead of what the tap does. It would
+ * delay `onPressOut` too, so a button that is held down goes without.
  */
 const LINGER = { delayPressOut: 130 };
 
